@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['inline-import', { extensions: ['.sql'] }],
+    'react-native-worklets/plugin',
+  ],
+};

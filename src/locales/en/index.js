@@ -1,0 +1,27 @@
+import admin from './admin.json';
+import auth from './auth.json';
+import book from './book.json';
+import browse from './browse.json';
+import common from './common.json';
+import errors from './errors.json';
+import events from './events.json';
+import home from './home.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import reader from './reader.json';
+import shelf from './shelf.json';
+
+export default {
+  admin,
+  auth,
+  book,
+  browse,
+  common,
+  errors,
+  events,
+  home,
+  notifications,
+  profile,
+  reader,
+  shelf,
+};
