@@ -1,0 +1,8 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+export const encoding = {
+  encodeBase64: fromByteArray,
+  decodeBase64: toByteArray,
+  encodeUtf8: text => new TextEncoder().encode(text),
+  decodeUtf8: bytes => new TextDecoder().decode(bytes),
+};
