@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme';
+import Button from './Button';
+import ShelfArtwork from './ShelfArtwork';
+import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+function EmptyState({
+  icon = 'plus',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  children,
+}) {
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.container}>
+      <ShelfArtwork icon={icon} />
+      <Text role="heading" variant="pageTitle" isCentered style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="onSurfaceVariant" isCentered>
+          {message}
+        </Text>
+      )}
+      {onAction && (
+        <Button label={actionLabel} onPress={onAction} style={styles.action} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 340,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: 64,
+    paddingBottom: SPACING.xxl,
+  },
+  title: { marginTop: SPACING.lg },
+  action: { marginTop: SPACING.md },
+});
+
+export default EmptyState;

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import ActionBar from './ActionBar';
+import ContentColumn from './ContentColumn';
+import OfflineBanner from './OfflineBanner';
+import ScreenHeader from './ScreenHeader';
+
+function Screen({
+  title,
+  isTabRoot,
+  actions,
+  headerColor = 'background',
+  footer,
+  children,
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: colors.background,
+        },
+      ]}>
+      <View
+        style={{
+          paddingTop: insets.top,
+          backgroundColor: colors[headerColor],
+        }}>
+        <ContentColumn>
+          <ScreenHeader title={title} isTabRoot={isTabRoot} actions={actions} />
+          <OfflineBanner />
+        </ContentColumn>
+      </View>
+      <ContentColumn style={styles.fill}>{children}</ContentColumn>
+      {footer && <ActionBar>{footer}</ActionBar>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
+
+export default Screen;

@@ -1,0 +1,26 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme';
+import { useContentPadding } from './useContentPadding';
+import { useRefreshControl } from './useRefreshControl';
+
+function ScrollContent({ onRefresh, children }) {
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, contentPadding]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md },
+});
+
+export default ScrollContent;
