@@ -1,0 +1,61 @@
+"""The civic-shelf command."""
+
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+
+from civic_shelf.app import create_app
+from civic_shelf.command_support import load_settings, open_database, report_database_errors
+from civic_shelf.logging_config import LOGGING_CONFIG
+from civic_shelf.migrations.runner import get_head_revision, migrate_database
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+app = typer.Typer(
+    help="The Civic Shelf server. Settings come from CIVIC_SHELF_* environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@app.command("migrate")
+def apply_migrations() -> None:
+    """Create the database, or upgrade it to this version."""
+    settings = load_settings()
+    with report_database_errors():
+        migrate_database(settings)
+    typer.echo(f"The database is at revision {get_head_revision(settings)}.")
+
+
+@app.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="Port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
+) -> None:
+    """Serve the API."""
+    with open_database(load_settings()) as database:
+        typer.echo(f"Starting on http://{host}:{port} with database {database.url.database}")
+    uvicorn.run(
+        "civic_shelf.cli:create_worker_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+        server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+def create_worker_app() -> FastAPI:
+    return create_app(load_settings())
