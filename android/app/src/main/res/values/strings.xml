@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CivicShelf</string>
+    <string name="app_name">Civic Shelf</string>
 </resources>
