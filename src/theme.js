@@ -97,6 +97,9 @@ export function createTheme({ isDark, isHighContrast }) {
       inversePrimary: inversePalette.primary,
       surfaceDisabled: palette.surfaceVariant,
       onSurfaceDisabled: palette.onSurfaceVariant,
+      coverBackdrop: isHighContrast
+        ? palette.surfaceVariant
+        : palette.primaryContainer,
       heroTrack: `${palette.onHeroContainer}38`,
       transparent: 'transparent',
       shadow: '#000000',

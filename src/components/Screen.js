@@ -38,7 +38,7 @@ function Screen({
           <OfflineBanner />
         </ContentColumn>
       </View>
-      <ContentColumn style={styles.fill}>{children}</ContentColumn>
+      <View style={styles.fill}>{children}</View>
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>
   );

@@ -1,12 +1,15 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme';
 
-/** The padding of a screen's scrolling content: gutters and the home bar. */
+/** The style of scrolling content: a width cap, gutters and the home bar. */
 export function useContentPadding() {
   const insets = useSafeAreaInsets();
 
   return {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: SPACING.xl,
     paddingBottom: insets.bottom + SPACING.lg,
   };

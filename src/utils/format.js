@@ -27,6 +27,10 @@ export function formatShortDate(date) {
   return format(date, 'd MMM');
 }
 
+export function formatMediumDate(date) {
+  return format(date, 'd MMM yyyy');
+}
+
 export function formatLongDate(date) {
   return format(date, 'd MMMM yyyy');
 }

@@ -6,6 +6,7 @@ import common from './common.json';
 import errors from './errors.json';
 import events from './events.json';
 import home from './home.json';
+import lending from './lending.json';
 import notifications from './notifications.json';
 import profile from './profile.json';
 import reader from './reader.json';
@@ -20,6 +21,7 @@ export default {
   errors,
   events,
   home,
+  lending,
   notifications,
   profile,
   reader,

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import TabBar from './components/TabBar';
+import ExpiredSessionBar from './containers/Auth/ExpiredSessionBar';
+import BrowseStack from './containers/Browse/BrowseStack';
+import EventsScreen from './containers/Events/EventsScreen';
+import HomeScreen from './containers/Home/HomeScreen';
+import ProfileScreen from './containers/Profile/ProfileScreen';
+import ShelfScreen from './containers/Shelf/ShelfScreen';
+import { useExternalNavigation } from './useExternalNavigation';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_ICONS = {
+  HomeTab: 'home',
+  BrowseTab: 'compass',
+  ShelfTab: 'book-multiple',
+  EventsTab: 'calendar',
+  ProfileTab: 'account',
+};
+
+function renderTabBar({ state, navigation }) {
+  return (
+    <>
+      <ExpiredSessionBar />
+      <TabBar state={state} navigation={navigation} icons={TAB_ICONS} />
+    </>
+  );
+}
+
+function MainTabs() {
+  useExternalNavigation();
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="HomeTab" component={HomeScreen} />
+      <Tab.Screen name="BrowseTab" component={BrowseStack} />
+      <Tab.Screen
+        name="ShelfTab"
+        component={ShelfScreen}
+        initialParams={{ segment: 'loans' }}
+      />
+      <Tab.Screen name="EventsTab" component={EventsScreen} />
+      <Tab.Screen name="ProfileTab" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export default MainTabs;

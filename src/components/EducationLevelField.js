@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EDUCATION_LEVELS } from '../constants';
+import Chip from './Chip';
+import ChipRow from './ChipRow';
+import Text from './Text';
+
+function EducationLevelField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'educationLevel' });
+
+  return (
+    <View>
+      <Text variant="caption" color="onSurfaceVariant">
+        {t('educationLevel')}
+      </Text>
+      <ChipRow label={t('educationLevel')} isWrapped>
+        {[...EDUCATION_LEVELS, 'none'].map(level => (
+          <Chip
+            key={level}
+            label={t(`levels.${level}`)}
+            isSelected={level === field.value}
+            onPress={() => field.onChange(level)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+export default EducationLevelField;

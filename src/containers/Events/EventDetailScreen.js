@@ -1,0 +1,80 @@
+import { StyleSheet } from 'react-native';
+import { isAfter } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import EventImage from '../../components/EventImage';
+import IconTile from '../../components/IconTile';
+import Notice from '../../components/Notice';
+import QueryContent from '../../components/QueryContent';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Text from '../../components/Text';
+import { useEvent } from '../../store/events';
+import { useNow } from '../../store/time';
+import { RADIUS } from '../../theme';
+import {
+  describeEventSchedule,
+  describeEventVenue,
+} from '../../utils/eventDetails';
+import CalendarButton from './CalendarButton';
+
+function DetailRow({ icon, label, detail }) {
+  return (
+    <Row leading={<IconTile icon={icon} />} style={styles.detailRow}>
+      <Text variant="label">{label}</Text>
+      {detail && (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {detail}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function EventDetailScreen({ route }) {
+  const { t } = useTranslation('events');
+  const now = useNow();
+  const query = useEvent(route.params.eventId);
+  const isUpcoming = query.data && isAfter(query.data.endsAt, now);
+
+  return (
+    <Screen
+      title={t('detailTitle')}
+      footer={
+        isUpcoming && <CalendarButton key={query.data.id} event={query.data} />
+      }>
+      <QueryContent query={query}>
+        {event => (
+          <ScrollContent onRefresh={query.refetch}>
+            <EventImage event={event} style={styles.image} />
+            <Text role="heading" variant="pageTitle">
+              {event.title}
+            </Text>
+            {!isUpcoming && (
+              <Notice tone="neutral" icon="history" message={t('ended')} />
+            )}
+            <RowGroup>
+              <DetailRow
+                icon="calendar-outline"
+                {...describeEventSchedule(event, t)}
+              />
+              {(event.online || Boolean(event.venue)) && (
+                <DetailRow {...describeEventVenue(event, t)} />
+              )}
+            </RowGroup>
+            <Text selectable>{event.body}</Text>
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { aspectRatio: 2, borderRadius: RADIUS.card },
+  detailRow: { padding: 14 },
+});
+
+export default EventDetailScreen;

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { SPACING } from '../../theme';
+import {
+  formatShortDate,
+  formatTime,
+  joinDetails,
+  joinLabel,
+} from '../../utils/format';
+
+const TILES = {
+  queue: { icon: 'book-check', tone: 'success' },
+  due: { icon: 'clock-outline', tone: 'warning' },
+  event: { icon: 'calendar-star', tone: 'primary' },
+  redemption: { icon: 'gift-outline', tone: 'warning' },
+  hold_lapsed: { icon: 'timer-sand-complete', tone: 'neutral' },
+  hold_cancelled: { icon: 'book-remove-outline', tone: 'neutral' },
+};
+
+function NotificationRow({ notification, onPress }) {
+  const { t } = useTranslation('notifications');
+  const { type, subject, createdAt, readAt } = notification;
+  const title = t(`${type}.title`);
+  const body = t(`${type}.body`, { subject });
+  const date = joinDetails([formatShortDate(createdAt), formatTime(createdAt)]);
+  const unreadLabel = readAt ? null : t('home:inbox.unread');
+
+  return (
+    <Card label={joinLabel([unreadLabel, title, body, date])} onPress={onPress}>
+      <Row align="flex-start" leading={<IconTile {...TILES[type]} />}>
+        <View style={styles.heading}>
+          <Text variant="label">{title}</Text>
+          {unreadLabel && <Badge tone="warning" label={unreadLabel} />}
+        </View>
+        <Text variant="bodySmall">{body}</Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {date}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});
+
+export default NotificationRow;

@@ -1,0 +1,11 @@
+import Text from '../../components/Text';
+
+function Caption({ children }) {
+  return (
+    <Text variant="caption" color="onSurfaceVariant">
+      {children}
+    </Text>
+  );
+}
+
+export default Caption;
