@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { getFreeDiskStorage } from 'react-native-device-info';
 
 async function getFreeBytes() {
@@ -6,4 +10,12 @@ async function getFreeBytes() {
   return freeBytes > 0 ? freeBytes : null;
 }
 
-export const device = { getFreeBytes };
+function setScreenAwake(isAwake) {
+  if (isAwake) {
+    activateKeepAwake();
+  } else {
+    deactivateKeepAwake();
+  }
+}
+
+export const device = { getFreeBytes, setScreenAwake };

@@ -1,7 +1,15 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { getFreeDiskStorage } from 'react-native-device-info';
 
 import { device } from '../../../src/services/device';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-device-info', () => ({
   getFreeDiskStorage: jest.fn(),
 }));
@@ -16,5 +24,19 @@ it.each([
     getFreeDiskStorage.mockResolvedValue(nativeValue);
 
     expect(await device.getFreeBytes()).toBe(expected);
+  },
+);
+
+it.each([
+  ['disables', true, activateKeepAwake],
+  ['restores', false, deactivateKeepAwake],
+])(
+  '%s the screen timeout for isAwake=%s',
+  (_action, isAwake, nativeFunction) => {
+    nativeFunction.mockClear();
+
+    device.setScreenAwake(isAwake);
+
+    expect(nativeFunction).toHaveBeenCalled();
   },
 );
