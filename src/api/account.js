@@ -1,0 +1,13 @@
+export async function getAccount(client) {
+  const response = await client.get('/account');
+  return response.data;
+}
+
+export async function updateAccount(client, changes) {
+  const response = await client.patch('/account', changes);
+  return response.data;
+}
+
+export async function deleteAccount(client, { password }) {
+  await client.delete('/account', { data: { password } });
+}

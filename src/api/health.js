@@ -1,0 +1,4 @@
+export async function getHealth(client) {
+  const response = await client.get('/health');
+  return response.data;
+}

@@ -1,0 +1,4 @@
+export async function listPointEntries(client, params) {
+  const response = await client.get('/points', { params });
+  return response.data;
+}

@@ -1,0 +1,4 @@
+export async function exchangeChanges(client, changes) {
+  const response = await client.post('/sync', changes);
+  return response.data;
+}

@@ -1,0 +1,7 @@
+import { useAtomValue } from 'jotai';
+
+import { isOfflineAtom } from './atoms';
+
+export function useIsOffline() {
+  return useAtomValue(isOfflineAtom);
+}

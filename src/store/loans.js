@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useAtomValue } from 'jotai';
+
+import { listLoans } from '../api/loans';
+import { createLoanActions } from './account/circulation';
+import { useListQuery, useSavedList } from './queries';
+import { useAccount } from './StoreContext';
+
+export function useLoans() {
+  return useSavedList(['loans', 'active'], useAccount().loans);
+}
+
+export function useLoan(titleId) {
+  return useLoans().items.find(loan => loan.titleId === titleId) ?? null;
+}
+
+/** Loans that passed `dueAt` on this device and that the server has not yet reported as ended. */
+export function useExpiredLoans() {
+  return useAtomValue(useAccount().loans.expiredAtom);
+}
+
+export function useLoanHistory() {
+  return useListQuery({
+    queryKey: ['loans', 'ended'],
+    fetchPage: (client, cursor) =>
+      listLoans(client, { state: 'ended', cursor }),
+  });
+}
+
+export function useLoanActions() {
+  const account = useAccount();
+  return useMemo(() => createLoanActions(account), [account]);
+}
