@@ -1,7 +1,8 @@
 """The application factory."""
 
+import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, closing
 from importlib.metadata import version
 
 from fastapi import APIRouter, Depends, FastAPI
@@ -9,7 +10,11 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from civic_shelf import health
+from civic_shelf.accounts import router as accounts
+from civic_shelf.auth import router as auth
 from civic_shelf.auth.dependencies import require_librarian, require_user
+from civic_shelf.auth.throttle import AuthThrottle
+from civic_shelf.circulation import router as circulation
 from civic_shelf.clock import Clock, get_system_time
 from civic_shelf.context import AppContext
 from civic_shelf.database import Database
@@ -23,21 +28,49 @@ from civic_shelf.errors import (
     StorageFullError,
     describe_errors,
 )
+from civic_shelf.events import router as events
 from civic_shelf.middleware.body_limit import BodyLimitMiddleware
 from civic_shelf.middleware.request_log import RequestLogMiddleware
+from civic_shelf.notifications import router as notifications
+from civic_shelf.notifications.hub import NotificationHub
+from civic_shelf.points import router as points
+from civic_shelf.reports import router as reports
+from civic_shelf.rewards import router as rewards
+from civic_shelf.scheduler import run_scheduler
 from civic_shelf.settings import Settings
+from civic_shelf.sync import router as sync
 
 PUBLIC_ROUTERS: list[APIRouter] = [
     health.router,
+    auth.router,
+    notifications.stream_router,
 ]
-USER_ROUTERS: list[APIRouter] = []
-LIBRARIAN_ROUTERS: list[APIRouter] = []
+USER_ROUTERS: list[APIRouter] = [
+    accounts.router,
+    circulation.loan_router,
+    circulation.hold_router,
+    notifications.router,
+    sync.router,
+    points.router,
+    rewards.router,
+    events.router,
+]
+LIBRARIAN_ROUTERS: list[APIRouter] = [
+    rewards.admin_router,
+    events.admin_router,
+    reports.admin_router,
+]
+
+logger = logging.getLogger(__name__)
 
 
 def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     """Create the application over a database that is already migrated."""
     app = create_api()
-    app.state.context = AppContext(settings, Database(settings), clock)
+    database = Database(settings)
+    app.state.context = AppContext(settings, database, clock)
+    app.state.auth_throttle = AuthThrottle(settings.address_limit_per_hour)
+    app.state.notification_hub = NotificationHub(database)
     return app
 
 
@@ -87,5 +120,11 @@ def get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.context.database.close()
+    context: AppContext = app.state.context
+    hub: NotificationHub = app.state.notification_hub
+    if context.settings.smtp_host is None:
+        logger.warning("CIVIC_SHELF_SMTP_HOST is not set, so the server sends no email")
+    with closing(context.database):
+        await hub.skip_existing_notifications()
+        async with run_scheduler(context, hub):
+            yield

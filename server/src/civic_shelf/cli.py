@@ -6,7 +6,9 @@ import typer
 import uvicorn
 from fastapi import FastAPI
 
+from civic_shelf.accounts.commands import create_librarian
 from civic_shelf.app import create_app
+from civic_shelf.backup.commands import back_up_library, restore_library
 from civic_shelf.command_support import load_settings, open_database, report_database_errors
 from civic_shelf.logging_config import LOGGING_CONFIG
 from civic_shelf.migrations.runner import get_head_revision, migrate_database
@@ -21,6 +23,9 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.command("create-librarian")(create_librarian)
+app.command("backup")(back_up_library)
+app.command("restore")(restore_library)
 
 
 @app.command("migrate")

@@ -10,14 +10,15 @@ class Event(Base):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("ends_at >= starts_at", name="ends_at"),
-        Index(None, "starts_at", "id"),
+        # An index on starts_at would make the upcoming list scan every past event.
+        Index(None, "ends_at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
     title: Mapped[str]
     body: Mapped[str] = mapped_column(default="")
     starts_at: Mapped[datetime]
-    ends_at: Mapped[datetime] = mapped_column(index=True)
+    ends_at: Mapped[datetime]
     venue: Mapped[str] = mapped_column(default="")
     online: Mapped[bool] = mapped_column(default=False)
     image_key: Mapped[str | None]

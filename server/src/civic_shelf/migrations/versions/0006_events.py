@@ -22,8 +22,7 @@ def upgrade() -> None:
         sa.CheckConstraint("ends_at >= starts_at", name=op.f("ck_events_ends_at")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
-    op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"])
-    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"])
+    op.create_index(op.f("ix_events_ends_at_id"), "events", ["ends_at", "id"])
 
 
 def downgrade() -> None:

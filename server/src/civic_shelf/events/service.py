@@ -1,0 +1,91 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from civic_shelf.errors import InvalidFieldsError, NotFoundError
+from civic_shelf.events.schemas import EventCreate, EventUpdate
+from civic_shelf.locks import lock_row
+from civic_shelf.models import Event
+from civic_shelf.notifications.service import broadcast_event, delete_event_broadcast
+from civic_shelf.pagination import Keyset, PageRequest
+
+SOONEST_FIRST = Keyset(Event.starts_at, Event.id)
+LATEST_FIRST = Keyset(Event.ends_at, Event.id, descending=True)
+
+
+def list_upcoming_events(
+    session: Session, page: PageRequest, now: datetime
+) -> tuple[Sequence[Event], str | None]:
+    return SOONEST_FIRST.fetch_page(session, _select_upcoming_events(now), page)
+
+
+def list_all_events(session: Session, page: PageRequest) -> tuple[Sequence[Event], str | None]:
+    return LATEST_FIRST.fetch_page(session, select(Event), page)
+
+
+def get_upcoming_event(session: Session, event_id: UUID, now: datetime) -> Event:
+    statement = _select_upcoming_events(now).where(Event.id == event_id)
+    return _require_event(session.scalar(statement), event_id)
+
+
+def get_event(session: Session, event_id: UUID) -> Event:
+    return _require_event(session.get(Event, event_id), event_id)
+
+
+def lock_event(session: Session, event_id: UUID) -> Event:
+    return _require_event(lock_row(session, Event, event_id), event_id)
+
+
+def create_event(session: Session, values: EventCreate) -> Event:
+    """Insert a draft, or return the event that already has `values.id`."""
+    event = session.get(Event, values.id) or Event(**values.model_dump())
+    _check_time_range(event)
+    session.add(event)
+    return event
+
+
+def update_event(session: Session, event_id: UUID, changes: EventUpdate) -> Event:
+    event = lock_event(session, event_id)
+    for name, value in changes.model_dump(exclude_none=True).items():
+        setattr(event, name, value)
+    _check_time_range(event)
+    return event
+
+
+def publish_event(session: Session, event_id: UUID, now: datetime) -> Event:
+    """Publish a draft and notify readers, unless it has ended. A repeat changes nothing."""
+    event = lock_event(session, event_id)
+    if event.published_at is None:
+        event.published_at = now
+        if event.ends_at > now:
+            broadcast_event(session, event, now)
+    return event
+
+
+def delete_event(session: Session, event_id: UUID) -> str | None:
+    """Delete the event if it exists, and return the key of its image."""
+    event = lock_row(session, Event, event_id)
+    if event is None:
+        return None
+    session.delete(event)
+    delete_event_broadcast(session, event_id)
+    return event.image_key
+
+
+def _select_upcoming_events(now: datetime) -> Select[Event]:
+    return select(Event).where(Event.published_at.is_not(None), Event.ends_at > now)
+
+
+def _require_event(event: Event | None, event_id: UUID) -> Event:
+    if event is None:
+        raise NotFoundError(f"event_id={event_id} was not found")
+    return event
+
+
+def _check_time_range(event: Event) -> None:
+    if event.ends_at < event.starts_at:
+        message = f"must not be before startsAt={event.starts_at.isoformat()}"
+        raise InvalidFieldsError({"endsAt": message})
