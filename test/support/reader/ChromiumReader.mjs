@@ -1,0 +1,127 @@
+import { readMarks, readVisibleText } from './pageQueries.mjs';
+import { ReaderHost } from './ReaderHost.mjs';
+import { READER_PAGE_URL, readReaderPage } from './readerPage.mjs';
+
+export const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 760 },
+  hasTouch: true,
+};
+
+const SWIPE_STEP_COUNT = 6;
+
+/** Drives the reader page in a Playwright page. */
+export class ChromiumReader extends ReaderHost {
+  page;
+  pageErrors = [];
+  requestedUrls = [];
+
+  constructor(page) {
+    // Android's web view dispatches the app's messages on document.
+    super(data =>
+      page.evaluate(
+        text =>
+          void document.dispatchEvent(
+            new MessageEvent('message', { data: text }),
+          ),
+        data,
+      ),
+    );
+    this.page = page;
+  }
+
+  async loadPage() {
+    const { page } = this;
+    page.on('pageerror', error => this.pageErrors.push(error.stack));
+    await page.route(/^http/, route => {
+      const url = route.request().url();
+      if (url === READER_PAGE_URL) {
+        return route.fulfill({
+          contentType: 'text/html',
+          body: readReaderPage(),
+        });
+      }
+      this.requestedUrls.push(url);
+      return route.abort();
+    });
+    await page.exposeFunction('postToApp', data => this.receiveMessage(data));
+    await page.addInitScript(() => {
+      window.ReactNativeWebView = { postMessage: window.postToApp };
+    });
+    await this.reloadPage();
+  }
+
+  /** Mounts a new page, as the app does for each opening of a book. */
+  async reloadPage() {
+    await this.captureMessage({ type: 'ready' }, () =>
+      this.page.goto(READER_PAGE_URL),
+    );
+  }
+
+  get chapterFrames() {
+    return this.page
+      .mainFrame()
+      .childFrames()
+      .filter(frame => frame.url().startsWith('blob:'));
+  }
+
+  get frame() {
+    return this.chapterFrames[0];
+  }
+
+  async getVisibleText() {
+    const texts = await Promise.all(
+      this.chapterFrames.map(frame => frame.evaluate(readVisibleText)),
+    );
+    return texts.join(' ').trim();
+  }
+
+  listMarks() {
+    return this.frame.evaluate(readMarks);
+  }
+
+  async listMarkedTexts() {
+    return (await this.listMarks()).map(mark => mark.text);
+  }
+
+  /** Taps at a fraction of the screen's width. */
+  tapScreen(widthFraction) {
+    const { width, height } = this.page.viewportSize();
+    return this.page.touchscreen.tap(width * widthFraction, height / 2);
+  }
+
+  /** Drags one finger through the centre of the screen. */
+  async swipeScreen({ deltaX = 0, deltaY = 0 }) {
+    const { width, height } = this.page.viewportSize();
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+      const fraction = step / SWIPE_STEP_COUNT - 0.5;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          {
+            x: width / 2 + deltaX * fraction,
+            y: height / 2 + deltaY * fraction,
+          },
+        ],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    await session.detach();
+  }
+
+  /** Selects from the start of one element to the end of another. */
+  selectText(firstSelector, lastSelector = firstSelector) {
+    return this.frame.evaluate(
+      selectors => {
+        const [first, last] = selectors.map(selector =>
+          document.querySelector(selector),
+        );
+        getSelection().setBaseAndExtent(first, 0, last, last.childNodes.length);
+      },
+      [firstSelector, lastSelector],
+    );
+  }
+}

@@ -1,0 +1,55 @@
+import { Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
+import QuickLRU from 'quick-lru';
+
+import { decodeBase64 } from '../base64';
+import { sendRequest } from '../bridge';
+
+const BLOCK_SIZE = 64 * 1024;
+const CACHED_BLOCK_COUNT = 16;
+
+/** Gives zip.js the book's bytes. Whole blocks are requested, so that its many small reads share a message. */
+export class BridgeReader extends Reader {
+  #blocks = new QuickLRU({ maxSize: CACHED_BLOCK_COUNT });
+
+  constructor(size) {
+    super();
+    this.size = size;
+  }
+
+  async readUint8Array(offset, length) {
+    const end = Math.min(offset + length, this.size);
+    const bytes = new Uint8Array(Math.max(0, end - offset));
+    const blockOffsets = [];
+    for (
+      let start = offset - (offset % BLOCK_SIZE);
+      start < end;
+      start += BLOCK_SIZE
+    ) {
+      blockOffsets.push(start);
+    }
+    await Promise.all(
+      blockOffsets.map(async blockOffset => {
+        const block = await this.#getBlock(blockOffset);
+        const start = Math.max(offset, blockOffset);
+        bytes.set(
+          block.subarray(start - blockOffset, end - blockOffset),
+          start - offset,
+        );
+      }),
+    );
+    return bytes;
+  }
+
+  #getBlock(offset) {
+    if (!this.#blocks.has(offset)) {
+      this.#blocks.set(offset, this.#requestBlock(offset));
+    }
+    return this.#blocks.get(offset);
+  }
+
+  async #requestBlock(offset) {
+    const length = Math.min(BLOCK_SIZE, this.size - offset);
+    const { base64 } = await sendRequest('bytesRequested', { offset, length });
+    return decodeBase64(base64);
+  }
+}

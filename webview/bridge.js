@@ -1,0 +1,50 @@
+import { TargetNotFoundError, UnreadableBookError } from './errors';
+
+const pendingRequests = new Map();
+let lastRequestId = 0;
+
+export function sendMessage(type, fields) {
+  window.ReactNativeWebView.postMessage(JSON.stringify({ type, ...fields }));
+}
+
+/** Resolves with the app's answer, which carries the same `requestId`. */
+export function sendRequest(type, fields) {
+  lastRequestId += 1;
+  const requestId = lastRequestId;
+  return new Promise((resolve, reject) => {
+    pendingRequests.set(requestId, { resolve, reject });
+    sendMessage(type, { requestId, ...fields });
+  });
+}
+
+export function sendFailure(error) {
+  const code =
+    error instanceof TargetNotFoundError
+      ? 'target_not_found'
+      : 'unreadable_book';
+  sendMessage('failed', { code, message: error.message });
+}
+
+function settleRequest(answer) {
+  const { resolve, reject } = pendingRequests.get(answer.requestId);
+  pendingRequests.delete(answer.requestId);
+  if (answer.type === 'rejectRequest') {
+    reject(new UnreadableBookError(answer.message));
+  } else {
+    resolve(answer);
+  }
+}
+
+export function listenForCommands(handleCommand) {
+  function handleMessage(event) {
+    const message = JSON.parse(event.data);
+    if ('requestId' in message) {
+      settleRequest(message);
+    } else {
+      handleCommand(message);
+    }
+  }
+
+  // iOS dispatches on window and Android on document; the capture phase sees both.
+  window.addEventListener('message', handleMessage, { capture: true });
+}

@@ -1,0 +1,3 @@
+export class TargetNotFoundError extends Error {}
+
+export class UnreadableBookError extends Error {}

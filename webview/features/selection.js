@@ -1,0 +1,55 @@
+import { sendMessage } from '../bridge';
+import { getTextIndex } from '../text/TextIndex';
+
+// Dragging a handle fires selectionchange for every character.
+const DEBOUNCE_MILLISECONDS = 100;
+
+export function createSelection({ book, view }) {
+  let timeoutId;
+  let hasReportedSelection = false;
+
+  function describeSelection() {
+    const { index, doc } = view.location;
+    const selection = doc.getSelection();
+    if (!view.settings.isAnnotationEnabled || selection?.type !== 'Range') {
+      return null;
+    }
+    const textIndex = getTextIndex(doc);
+    const blockSpans = textIndex.splitSpan(
+      textIndex.getSpan(selection.getRangeAt(0)),
+    );
+    if (blockSpans.length === 0) {
+      return null;
+    }
+    const span = { start: blockSpans[0].start, end: blockSpans.at(-1).end };
+    const range = textIndex.createRange(span);
+    return {
+      locatorRange: book.createLocator(index, range),
+      quote: textIndex.getText(span, '\n'),
+      progress: book.getProgress(index, range),
+    };
+  }
+
+  function reportSelection() {
+    const selection = describeSelection();
+    if (selection || hasReportedSelection) {
+      sendMessage('selectionChanged', { selection });
+    }
+    hasReportedSelection = selection !== null;
+  }
+
+  function scheduleReport() {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(reportSelection, DEBOUNCE_MILLISECONDS);
+  }
+
+  view.events.on('load', doc =>
+    doc.addEventListener('selectionchange', scheduleReport),
+  );
+  // A chapter that is unloaded loses its selection without an event.
+  view.events.on('relocate', scheduleReport);
+
+  return {
+    clearSelection: () => view.location.doc.getSelection()?.removeAllRanges(),
+  };
+}

@@ -1,0 +1,23 @@
+import './polyfills';
+import { listenForCommands, sendFailure } from './bridge';
+import { UnreadableBookError } from './errors';
+import { openSession } from './session';
+import { enqueueTask } from './taskQueue';
+
+let commandHandlers = {
+  async openBook(command) {
+    commandHandlers = await openSession(command);
+  },
+};
+
+listenForCommands(command =>
+  enqueueTask(() => commandHandlers[command.type](command)),
+);
+
+// After a swipe the renderer loads the next chapter itself, outside the task queue.
+window.addEventListener('unhandledrejection', event => {
+  if (event.reason instanceof UnreadableBookError) {
+    event.preventDefault();
+    sendFailure(event.reason);
+  }
+});

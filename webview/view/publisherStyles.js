@@ -1,0 +1,91 @@
+const KEYWORD_SIZES = {
+  'xx-small': '9px',
+  'x-small': '10px',
+  small: '13px',
+  medium: '16px',
+  initial: '16px',
+  large: '18px',
+  'x-large': '24px',
+  'xx-large': '32px',
+  'xxx-large': '48px',
+};
+const ABSOLUTE_LENGTH = /[\d.]+(px|pt|pc|in|cm|mm|q)\b/gi;
+const REMOVED_PROPERTIES = ['color', '-webkit-text-fill-color', 'text-shadow'];
+const OVERRIDDEN_PROPERTIES = [
+  'background-color',
+  'background-image',
+  'font-family',
+  'line-height',
+  'filter',
+];
+
+function scaleLengths(value) {
+  return value.replace(
+    ABSOLUTE_LENGTH,
+    'calc($& * var(--reader-text-scale, 1))',
+  );
+}
+
+function adaptDeclarations(style) {
+  const fontSize = scaleLengths(
+    KEYWORD_SIZES[style.fontSize] ?? style.fontSize,
+  );
+  if (fontSize !== style.fontSize) {
+    style.setProperty(
+      'font-size',
+      fontSize,
+      style.getPropertyPriority('font-size'),
+    );
+  }
+  // On a phone's short lines, justified text leaves wide gaps between words.
+  if (style.textAlign === 'justify') {
+    style.textAlign = 'start';
+  }
+  REMOVED_PROPERTIES.forEach(property => style.removeProperty(property));
+  for (const property of OVERRIDDEN_PROPERTIES) {
+    if (style.getPropertyPriority(property)) {
+      style.setProperty(property, style.getPropertyValue(property));
+    }
+  }
+}
+
+function adaptRules(rules) {
+  for (const rule of rules) {
+    if (rule.selectorText && rule.style) {
+      adaptDeclarations(rule.style);
+    }
+    if (rule.styleSheet) {
+      adaptStylesheet(rule.styleSheet);
+    }
+    adaptRules(rule.cssRules ?? []);
+  }
+}
+
+function adaptStylesheet(stylesheet) {
+  // Reading the rules of a blocked remote stylesheet throws.
+  if (!stylesheet.href || stylesheet.href.startsWith('blob:')) {
+    adaptRules(stylesheet.cssRules);
+  }
+}
+
+/** Makes the book's absolute font sizes follow the text size, and lets chapter.css override its colours and fonts. */
+export function adaptPublisherStyles(doc) {
+  // These sizes derive from the engine's default of 16px, even when they are written as relative.
+  const computedSizes = [
+    doc.documentElement,
+    ...doc.querySelectorAll('font[size]'),
+  ].map(element => [
+    element,
+    doc.defaultView.getComputedStyle(element).fontSize,
+  ]);
+  [...doc.styleSheets].forEach(adaptStylesheet);
+  for (const element of doc.querySelectorAll('[style]:not(svg *)')) {
+    // An element of an unknown namespace has no `style` property.
+    if (element.style) {
+      adaptDeclarations(element.style);
+    }
+  }
+  for (const [element, fontSize] of computedSizes) {
+    element.style.setProperty('font-size', scaleLengths(fontSize), 'important');
+  }
+}
