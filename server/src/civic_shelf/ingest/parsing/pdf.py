@@ -1,0 +1,61 @@
+from collections.abc import Iterator
+from contextlib import closing
+from pathlib import Path
+
+import pypdfium2
+from PIL import Image
+
+from civic_shelf.ingest.limits import MAX_PAGE_COUNT
+from civic_shelf.ingest.parsing.image import MAX_IMAGE_SIDE, write_image
+from civic_shelf.ingest.parsing.pages import write_pages
+from civic_shelf.ingest.parsing.pdf_metadata import read_metadata
+from civic_shelf.ingest.parsing.pdf_text import split_paragraphs
+from civic_shelf.ingest.parsing.protocol import BookMetadata, ParsedPage, ParseError
+from civic_shelf.ingest.parsing.worker import run_worker
+
+PROTECTION_MESSAGES = {
+    pypdfium2.raw.FPDF_ERR_PASSWORD: "the PDF requires a password to open",
+    pypdfium2.raw.FPDF_ERR_SECURITY: "the PDF has DRM: its security handler is not standard",
+}
+# A scan often has a few text pages, such as the digitising library's notice.
+MIN_TEXT_PAGE_RATIO = 0.1
+
+
+def parse_pdf(input_path: Path, output_directory: Path) -> BookMetadata:
+    with closing(open_document(input_path)) as document:
+        page_count = len(document)
+        if page_count > MAX_PAGE_COUNT:
+            raise ParseError(f"page_count={page_count}, limit={MAX_PAGE_COUNT}")
+        metadata = read_metadata(document, input_path)
+        write_image(render_page(document[0]), output_directory)
+        totals = write_pages(extract_pages(document), output_directory)
+
+    metadata.page_count = page_count
+    metadata.has_text = totals.nonempty_page_count >= page_count * MIN_TEXT_PAGE_RATIO
+    return metadata
+
+
+def open_document(input_path: Path) -> pypdfium2.PdfDocument:
+    try:
+        return pypdfium2.PdfDocument(input_path)
+    except pypdfium2.PdfiumError as error:
+        if message := PROTECTION_MESSAGES.get(error.err_code):
+            raise ParseError(message, "protected_file") from error
+        raise
+
+
+def render_page(page: pypdfium2.PdfPage) -> Image.Image:
+    bitmap = page.render(scale=MAX_IMAGE_SIDE / max(page.get_size()))
+    image: Image.Image = bitmap.to_pil().convert("RGB")
+    return image
+
+
+def extract_pages(document: pypdfium2.PdfDocument) -> Iterator[ParsedPage]:
+    for page_number, page in enumerate(document, start=1):
+        with closing(page):
+            paragraphs = split_paragraphs(page.get_textpage().get_text_range())
+        yield ParsedPage(f"Page {page_number}", paragraphs, [str(page_number)] * len(paragraphs))
+
+
+if __name__ == "__main__":
+    run_worker(parse_pdf)
