@@ -9,7 +9,8 @@ from civic_shelf.models.accounts import (
     User,
 )
 from civic_shelf.models.base import Base, UtcDateTime
-from civic_shelf.models.catalog import BookFormat, Category, SavedTitle, Title
+from civic_shelf.models.book_text import BookText, TextPage
+from civic_shelf.models.catalog import BookFormat, Category, SavedTitle, Title, TitleFacet
 from civic_shelf.models.circulation import Hold, HoldState, Loan, LoanState
 from civic_shelf.models.events import Event
 from civic_shelf.models.notifications import (
@@ -29,6 +30,7 @@ __all__ = [
     "AuthSession",
     "Base",
     "BookFormat",
+    "BookText",
     "Bookmark",
     "Category",
     "DatabaseIdentity",
@@ -54,7 +56,9 @@ __all__ = [
     "Reward",
     "Role",
     "SavedTitle",
+    "TextPage",
     "Title",
+    "TitleFacet",
     "User",
     "UtcDateTime",
 ]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from civic_shelf.models.base import Base, TitleId, UserId, UuidPrimaryKey
@@ -22,17 +22,38 @@ class Category(Base):
     sort_order: Mapped[int] = mapped_column(default=0)
 
 
+class TitleFacet(Base):
+    """The active titles that share a category, levels, format and language.
+
+    Counts and filters go through these few rows, so their cost does not grow with the catalogue.
+    """
+
+    __tablename__ = "title_facets"
+    __table_args__ = (UniqueConstraint("category_id", "level_mask", "format", "language_code"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"))
+    level_mask: Mapped[int]
+    format: Mapped[BookFormat]
+    # The primary language subtag, or "" for titles without a language.
+    language_code: Mapped[str]
+    title_count: Mapped[int] = mapped_column(default=0)
+
+
 class Title(Base):
     __tablename__ = "titles"
     __table_args__ = (
         CheckConstraint("copies_total BETWEEN 1 AND 500", name="copies_total"),
         CheckConstraint("loan_days >= 1", name="loan_days"),
-        Index(None, "active", "published_at", "id"),
-        Index(None, "active", "sort_title", "id"),
-        Index(None, "active", "sort_author", "id"),
-        Index(None, "category_id", "active", "published_at", "id"),
-        Index(None, "category_id", "active", "sort_title", "id"),
-        Index(None, "category_id", "active", "sort_author", "id"),
+        # search_text lets a substring search scan these indexes without reading the table.
+        Index(None, "active", "published_at", "id", "search_text"),
+        Index(None, "active", "sort_title", "id", "search_text"),
+        Index(None, "active", "sort_author", "id", "search_text"),
+        Index(None, "facet_id", "published_at", "id"),
+        Index(None, "facet_id", "sort_title", "id"),
+        Index(None, "facet_id", "sort_author", "id"),
+        Index(None, "created_at", "id"),
+        Index(None, "active", "created_at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -40,11 +61,14 @@ class Title(Base):
     author: Mapped[str] = mapped_column(default="")
     sort_title: Mapped[str] = mapped_column(default="")
     sort_author: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = mapped_column(default="")
     publisher: Mapped[str] = mapped_column(default="")
     language: Mapped[str | None]
     publication_year: Mapped[int | None]
     isbn: Mapped[str | None]
-    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"))
+    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"), index=True)
+    # Null unless the title is active.
+    facet_id: Mapped[int | None] = mapped_column(ForeignKey("title_facets.id"))
     level_mask: Mapped[int] = mapped_column(default=0)
     copies_total: Mapped[int] = mapped_column(default=1)
     unlimited_copies: Mapped[bool] = mapped_column(default=False)
@@ -55,8 +79,10 @@ class Title(Base):
     format: Mapped[BookFormat | None]
     file_key: Mapped[str | None]
     file_name: Mapped[str | None]
+    # The SHA-256 of the file.
     file_version: Mapped[str | None] = mapped_column(index=True)
     file_size_bytes: Mapped[int | None]
+    file_page_count: Mapped[int | None]
     page_count: Mapped[int | None]
     has_text: Mapped[bool] = mapped_column(default=False)
     cover_key: Mapped[str | None]

@@ -18,17 +18,46 @@ def upgrade() -> None:
         sa.UniqueConstraint("normalized_name", name=op.f("uq_categories_normalized_name")),
     )
     op.create_table(
+        "title_facets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("level_mask", sa.Integer(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("pdf", "epub3", name="bookformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("language_code", sa.Text(), nullable=False),
+        sa.Column("title_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"],
+            ["categories.id"],
+            name=op.f("fk_title_facets_category_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_title_facets")),
+        sa.UniqueConstraint(
+            "category_id",
+            "level_mask",
+            "format",
+            "language_code",
+            name=op.f("uq_title_facets_category_id_level_mask_format_language_code"),
+        ),
+    )
+    op.create_table(
         "titles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("author", sa.Text(), nullable=False),
         sa.Column("sort_title", sa.Text(), nullable=False),
         sa.Column("sort_author", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("publisher", sa.Text(), nullable=False),
         sa.Column("language", sa.Text(), nullable=True),
         sa.Column("publication_year", sa.Integer(), nullable=True),
         sa.Column("isbn", sa.Text(), nullable=True),
         sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("facet_id", sa.Integer(), nullable=True),
         sa.Column("level_mask", sa.Integer(), nullable=False),
         sa.Column("copies_total", sa.Integer(), nullable=False),
         sa.Column("unlimited_copies", sa.Boolean(), nullable=False),
@@ -45,6 +74,7 @@ def upgrade() -> None:
         sa.Column("file_name", sa.Text(), nullable=True),
         sa.Column("file_version", sa.Text(), nullable=True),
         sa.Column("file_size_bytes", sa.Integer(), nullable=True),
+        sa.Column("file_page_count", sa.Integer(), nullable=True),
         sa.Column("page_count", sa.Integer(), nullable=True),
         sa.Column("has_text", sa.Boolean(), nullable=False),
         sa.Column("cover_key", sa.Text(), nullable=True),
@@ -54,31 +84,37 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["category_id"], ["categories.id"], name=op.f("fk_titles_category_id")
         ),
+        sa.ForeignKeyConstraint(["facet_id"], ["title_facets.id"], name=op.f("fk_titles_facet_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_titles")),
     )
     op.create_index(
-        op.f("ix_titles_active_published_at_id"), "titles", ["active", "published_at", "id"]
+        op.f("ix_titles_active_created_at_id"), "titles", ["active", "created_at", "id"]
     )
     op.create_index(
-        op.f("ix_titles_active_sort_author_id"), "titles", ["active", "sort_author", "id"]
-    )
-    op.create_index(
-        op.f("ix_titles_active_sort_title_id"), "titles", ["active", "sort_title", "id"]
-    )
-    op.create_index(
-        op.f("ix_titles_category_id_active_published_at_id"),
+        op.f("ix_titles_active_published_at_id_search_text"),
         "titles",
-        ["category_id", "active", "published_at", "id"],
+        ["active", "published_at", "id", "search_text"],
     )
     op.create_index(
-        op.f("ix_titles_category_id_active_sort_author_id"),
+        op.f("ix_titles_active_sort_author_id_search_text"),
         "titles",
-        ["category_id", "active", "sort_author", "id"],
+        ["active", "sort_author", "id", "search_text"],
     )
     op.create_index(
-        op.f("ix_titles_category_id_active_sort_title_id"),
+        op.f("ix_titles_active_sort_title_id_search_text"),
         "titles",
-        ["category_id", "active", "sort_title", "id"],
+        ["active", "sort_title", "id", "search_text"],
+    )
+    op.create_index(op.f("ix_titles_category_id"), "titles", ["category_id"])
+    op.create_index(op.f("ix_titles_created_at_id"), "titles", ["created_at", "id"])
+    op.create_index(
+        op.f("ix_titles_facet_id_published_at_id"), "titles", ["facet_id", "published_at", "id"]
+    )
+    op.create_index(
+        op.f("ix_titles_facet_id_sort_author_id"), "titles", ["facet_id", "sort_author", "id"]
+    )
+    op.create_index(
+        op.f("ix_titles_facet_id_sort_title_id"), "titles", ["facet_id", "sort_title", "id"]
     )
     op.create_index(op.f("ix_titles_file_version"), "titles", ["file_version"])
     op.create_table(
@@ -105,4 +141,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("saved_titles")
     op.drop_table("titles")
+    op.drop_table("title_facets")
     op.drop_table("categories")
