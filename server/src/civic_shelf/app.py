@@ -14,6 +14,9 @@ from civic_shelf.accounts import router as accounts
 from civic_shelf.auth import router as auth
 from civic_shelf.auth.dependencies import require_librarian, require_user
 from civic_shelf.auth.throttle import AuthThrottle
+from civic_shelf.catalog import admin_router as catalog_admin
+from civic_shelf.catalog import content_router as catalog_content
+from civic_shelf.catalog import router as catalog
 from civic_shelf.circulation import router as circulation
 from civic_shelf.clock import Clock, get_system_time
 from civic_shelf.context import AppContext
@@ -37,15 +40,20 @@ from civic_shelf.points import router as points
 from civic_shelf.reports import router as reports
 from civic_shelf.rewards import router as rewards
 from civic_shelf.scheduler import run_scheduler
+from civic_shelf.search import router as search
 from civic_shelf.settings import Settings
 from civic_shelf.sync import router as sync
 
 PUBLIC_ROUTERS: list[APIRouter] = [
+    catalog_content.public_router,
     health.router,
     auth.router,
     notifications.stream_router,
 ]
 USER_ROUTERS: list[APIRouter] = [
+    catalog.router,
+    catalog_content.router,
+    search.router,
     accounts.router,
     circulation.loan_router,
     circulation.hold_router,
@@ -56,6 +64,7 @@ USER_ROUTERS: list[APIRouter] = [
     events.router,
 ]
 LIBRARIAN_ROUTERS: list[APIRouter] = [
+    catalog_admin.router,
     rewards.admin_router,
     events.admin_router,
     reports.admin_router,

@@ -10,8 +10,10 @@ from civic_shelf.accounts.commands import create_librarian
 from civic_shelf.app import create_app
 from civic_shelf.backup.commands import back_up_library, restore_library
 from civic_shelf.command_support import load_settings, open_database, report_database_errors
+from civic_shelf.ingest.commands import import_titles
 from civic_shelf.logging_config import LOGGING_CONFIG
 from civic_shelf.migrations.runner import get_head_revision, migrate_database
+from civic_shelf.search.commands import rebuild_search_index
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
@@ -24,6 +26,8 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.command("create-librarian")(create_librarian)
+app.command("import-titles")(import_titles)
+app.command("rebuild-search-index")(rebuild_search_index)
 app.command("backup")(back_up_library)
 app.command("restore")(restore_library)
 

@@ -1,0 +1,111 @@
+"""Filtered and sorted pages of titles. A statement is built once per combination of filters."""
+
+import re
+from datetime import datetime
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy.orm import Session
+
+from civic_shelf.catalog import schemas
+from civic_shelf.catalog.indexing import get_language_code
+from civic_shelf.catalog.levels import LEVEL_BITS
+from civic_shelf.catalog.queries import SELECT_ADMIN_TITLES, SELECT_TITLES, build_responses
+from civic_shelf.catalog.schemas import TitleSort
+from civic_shelf.circulation.availability import COPIES_AVAILABLE
+from civic_shelf.models import Title, TitleFacet
+from civic_shelf.pagination import Keyset, PageRequest
+from civic_shelf.search.tokens import fold_text
+
+KEYSETS = {
+    TitleSort.NEWEST: Keyset(Title.published_at, Title.id, descending=True),
+    TitleSort.TITLE: Keyset(Title.sort_title, Title.id),
+    TitleSort.AUTHOR: Keyset(Title.sort_author, Title.id),
+}
+ADMIN_KEYSET = Keyset(Title.created_at, Title.id, descending=True)
+
+FACET_CONDITIONS = {
+    "category_id": TitleFacet.category_id == bindparam("category_id"),
+    "level_bit": TitleFacet.level_mask.bitwise_and(bindparam("level_bit")) != 0,
+    "format": TitleFacet.format == bindparam("format"),
+    "language_code": TitleFacet.language_code == bindparam("language_code"),
+}
+
+
+def list_titles(
+    session: Session, filters: schemas.TitleFilters, page: PageRequest, now: datetime
+) -> schemas.TitlePage:
+    facet_values, patterns = get_facet_values(filters), build_patterns(filters.query)
+    statement = build_statement(
+        filters.sort,
+        facet_names=tuple(facet_values),
+        pattern_names=tuple(patterns),
+        available_only=filters.available,
+        has_cursor=page.cursor is not None,
+    )
+    keyset = KEYSETS[filters.sort]
+    parameters = {"now": now, **facet_values, **patterns, **keyset.get_parameters(page)}
+    result = session.connection().execute(statement, parameters)
+    rows, next_cursor = keyset.split_rows(result.all(), page)
+    return schemas.TitlePage(items=build_responses(rows, schemas.Title), next_cursor=next_cursor)
+
+
+def list_admin_titles(
+    session: Session, filters: schemas.AdminTitleFilters, page: PageRequest, now: datetime
+) -> schemas.AdminTitlePage:
+    patterns = build_patterns(filters.query)
+    statement = SELECT_ADMIN_TITLES.where(*map(match_pattern, patterns))
+    if filters.active is not None:
+        statement = statement.where(Title.active == filters.active)
+    statement = ADMIN_KEYSET.paginate_statement(statement, has_cursor=page.cursor is not None)
+    parameters = {"now": now, **patterns, **ADMIN_KEYSET.get_parameters(page)}
+    rows, next_cursor = ADMIN_KEYSET.split_rows(session.execute(statement, parameters).all(), page)
+    items = build_responses(rows, schemas.AdminTitle)
+    return schemas.AdminTitlePage(items=items, next_cursor=next_cursor)
+
+
+@lru_cache(maxsize=256)
+def build_statement(
+    sort: TitleSort,
+    *,
+    facet_names: tuple[str, ...],
+    pattern_names: tuple[str, ...],
+    available_only: bool,
+    has_cursor: bool,
+) -> Select[*tuple[Any, ...]]:
+    keyset = KEYSETS[sort]
+    titles = SELECT_TITLES.add_columns(Title.sort_title, Title.sort_author)
+    conditions = [match_pattern(name) for name in pattern_names]
+    if available_only:
+        conditions.append(COPIES_AVAILABLE > 0)
+    if not facet_names:
+        active_titles = titles.where(Title.active, *conditions)
+        return keyset.paginate_statement(active_titles, has_cursor=has_cursor)
+
+    # SQLite reads each facet's index range only as far as the limit needs. Choosing the ids first
+    # spares it the availability of candidates that a later facet displaces.
+    facet_ids = select(TitleFacet.id).where(*(FACET_CONDITIONS[name] for name in facet_names))
+    candidates = select(Title.id).where(Title.facet_id.in_(facet_ids), *conditions).correlate(None)
+    page_ids = keyset.paginate_statement(candidates, has_cursor=has_cursor)
+    return keyset.paginate_statement(titles.where(Title.id.in_(page_ids)), has_cursor=False)
+
+
+def get_facet_values(filters: schemas.TitleFilters) -> dict[str, object]:
+    values = {
+        "category_id": filters.category_id,
+        "level_bit": LEVEL_BITS[filters.level] if filters.level else None,
+        "format": filters.format,
+        "language_code": get_language_code(filters.language) or None,
+    }
+    return {name: value for name, value in values.items() if value is not None}
+
+
+def build_patterns(query: str) -> dict[str, str]:
+    """Return one LIKE pattern per word of `query`, keyed by its parameter name."""
+    words = re.sub("[%_/]", r"/\g<0>", fold_text(query)).split()
+    return {f"pattern_{index}": f"%{word}%" for index, word in enumerate(dict.fromkeys(words))}
+
+
+def match_pattern(parameter_name: str) -> ColumnElement[bool]:
+    return Title.search_text.like(bindparam(parameter_name), escape="/")

@@ -1,0 +1,1 @@
+"""Bulk import of a directory of books, with an optional metadata sheet."""
