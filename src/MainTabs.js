@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from './components/TabBar';
+import { useToast } from './components/useToast';
 import ExpiredSessionBar from './containers/Auth/ExpiredSessionBar';
 import BrowseStack from './containers/Browse/BrowseStack';
 import EventsScreen from './containers/Events/EventsScreen';
 import HomeScreen from './containers/Home/HomeScreen';
 import ProfileScreen from './containers/Profile/ProfileScreen';
 import ShelfScreen from './containers/Shelf/ShelfScreen';
+import { useBackgroundError } from './store/backgroundErrors';
 import { useExternalNavigation } from './useExternalNavigation';
 
 const Tab = createBottomTabNavigator();
@@ -29,6 +31,8 @@ function renderTabBar({ state, navigation }) {
 }
 
 function MainTabs() {
+  const { showError } = useToast();
+  useBackgroundError(showError);
   useExternalNavigation();
 
   return (
