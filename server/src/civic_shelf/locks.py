@@ -7,10 +7,11 @@ notifications last.
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from civic_shelf.errors import InvalidTokenError, NotFoundError
-from civic_shelf.models import Base, Title, User
+from civic_shelf.models import Base, Role, Title, User
 
 ModelT = TypeVar("ModelT", bound=Base)
 
@@ -28,6 +29,12 @@ def lock_user(session: Session, user_id: UUID) -> User:
     if user is None:
         raise InvalidTokenError(f"user_id={user_id} no longer exists")
     return user
+
+
+def lock_librarians(session: Session) -> list[UUID]:
+    """Lock every librarian, before any other row, and return their ids."""
+    statement = select(User.id).where(User.role == Role.LIBRARIAN).order_by(User.id)
+    return list(session.scalars(statement.with_for_update(key_share=True)))
 
 
 def lock_title(session: Session, title_id: UUID) -> Title:

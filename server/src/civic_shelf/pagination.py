@@ -61,14 +61,16 @@ class Keyset:
         self._parameters = [bindparam(f"cursor_{c.key}", type_=c.type) for c in columns]
         python_types = (column.type.python_type for column in columns)
         value_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in python_types)
-        self._adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(GenericAlias(tuple, value_types))
+        cursor_type: Any = GenericAlias(tuple, value_types)
+        self._adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
     def fetch_page(
-        self, session: Session, statement: Select[ItemT], page: PageRequest
+        self, session: Session, statement: Select[ItemT], page: PageRequest, **parameters: Any
     ) -> tuple[Sequence[ItemT], str | None]:
         """Return one page of a single-entity statement, and the next cursor."""
         statement = self.paginate_statement(statement, has_cursor=page.cursor is not None)
-        return self.split_rows(session.scalars(statement, self.get_parameters(page)).all(), page)
+        rows = session.scalars(statement, parameters | self.get_parameters(page)).all()
+        return self.split_rows(rows, page)
 
     def paginate_statement(self, statement: SelectT, *, has_cursor: bool) -> SelectT:
         """Add the order, limit and cursor condition. `get_parameters` supplies their values."""

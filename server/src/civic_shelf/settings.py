@@ -17,6 +17,7 @@ class Settings(BaseSettings):
     data_directory: Path = Path("data")
     database_url: str | None = Field(default=None, repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    address_limit_per_hour: int = Field(default=3000, ge=1)
 
     smtp_host: str | None = None
     smtp_port: int = Field(default=587, ge=1, le=65535)

@@ -31,13 +31,12 @@ IS_OVERDUE_LOAN = has_state(Loan.state, LoanState.ACTIVE) & (Loan.due_at <= NOW)
 IS_WAITING_HOLD = has_state(Hold.state, HoldState.WAITING)
 IS_READY_HOLD = has_state(Hold.state, HoldState.READY) & (Hold.expires_at > NOW)
 IS_OVERDUE_HOLD = has_state(Hold.state, HoldState.READY) & (Hold.expires_at <= NOW)
+IS_OPEN_HOLD = IS_WAITING_HOLD | IS_READY_HOLD
 
 WAITING_HOLD_COUNT = count_per_title(Hold, IS_WAITING_HOLD)
+READY_HOLD_COUNT = count_per_title(Hold, IS_READY_HOLD)
 UNRESERVED_COPY_COUNT = Greatest(
-    Title.copies_total
-    - count_per_title(Loan, IS_ACTIVE_LOAN)
-    - count_per_title(Hold, IS_READY_HOLD),
-    0,
+    Title.copies_total - count_per_title(Loan, IS_ACTIVE_LOAN) - READY_HOLD_COUNT, 0
 )
 
 COPIES_AVAILABLE = case(

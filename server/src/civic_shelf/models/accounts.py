@@ -40,6 +40,12 @@ class User(Base):
     def push_enabled(self) -> dict[str, bool]:
         return {"queue": self.push_queue, "due": self.push_due, "events": self.push_events}
 
+    @push_enabled.setter
+    def push_enabled(self, toggles: dict[str, bool]) -> None:
+        self.push_queue = toggles["queue"]
+        self.push_due = toggles["due"]
+        self.push_events = toggles["events"]
+
 
 class AuthSession(Base):
     """One sign-in on one device. Deleting the row revokes its tokens."""

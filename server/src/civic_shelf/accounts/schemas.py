@@ -1,0 +1,54 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, StringConstraints
+
+from civic_shelf.models import EducationLevel, Role
+from civic_shelf.schemas import ApiModel, RequestModel
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
+MAX_DISPLAY_NAME_LENGTH = 100
+
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
+NewPassword = Annotated[Password, StringConstraints(min_length=MIN_PASSWORD_LENGTH)]
+DisplayName = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)
+]
+
+
+class PushSettings(ApiModel):
+    queue: bool
+    due: bool
+    events: bool
+
+
+class User(ApiModel):
+    id: UUID
+    email: str
+    display_name: str
+    role: Role
+    education_level: EducationLevel
+    points_balance: int
+    push_enabled: PushSettings
+    created_at: datetime
+
+
+class PushSettingsUpdate(RequestModel):
+    queue: bool | None = None
+    due: bool | None = None
+    events: bool | None = None
+
+
+class AccountUpdate(RequestModel):
+    """A field that is absent or null keeps its value."""
+
+    display_name: DisplayName | None = None
+    education_level: EducationLevel | None = None
+    push_enabled: PushSettingsUpdate | None = None
+
+
+class AccountDeletion(RequestModel):
+    password: Password
