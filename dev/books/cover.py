@@ -14,6 +14,8 @@ from dev.books.shapes import draw_rectangle
 
 PAGE_WIDTH = 360
 PAGE_HEIGHT = 540
+BANNER_WIDTH = 800
+BANNER_HEIGHT = 360
 COVER_MARGIN = 32
 TITLE_FONT_SIZE = 42
 TITLE_LINE_HEIGHT = 47
@@ -57,4 +59,14 @@ def rasterize_canvas(canvas: Canvas) -> bytes:
 def render_cover_image(manuscript: Manuscript) -> bytes:
     canvas = Canvas(BytesIO(), pagesize=(PAGE_WIDTH, PAGE_HEIGHT))
     draw_cover(canvas, manuscript)
+    return rasterize_canvas(canvas)
+
+
+def render_banner_image(design: CoverDesign) -> bytes:
+    """Return the illustration alone, centred in a landscape PNG."""
+    palette = create_palette(design)
+    canvas = Canvas(BytesIO(), pagesize=(BANNER_WIDTH, BANNER_HEIGHT))
+    draw_rectangle(canvas, palette.background, (0, 0, BANNER_WIDTH, BANNER_HEIGHT))
+    canvas.translate((BANNER_WIDTH - PAGE_WIDTH) / 2, 0)
+    ARTWORK_FUNCTIONS[design.artwork](canvas, palette)
     return rasterize_canvas(canvas)

@@ -5,7 +5,6 @@ from anyio import to_thread
 from fastapi import APIRouter, Request
 
 from civic_shelf import models
-from civic_shelf.auth.dependencies import CurrentUser
 from civic_shelf.context import AppContext, Context
 from civic_shelf.errors import InvalidFieldsError, NotFoundError, describe_errors
 from civic_shelf.events import service
@@ -14,7 +13,6 @@ from civic_shelf.ingest.errors import UPLOAD_ERRORS
 from civic_shelf.ingest.images import receive_image
 from civic_shelf.ingest.storage import remove_image
 from civic_shelf.ingest.upload import UPLOAD_OPENAPI
-from civic_shelf.locks import lock_user
 from civic_shelf.pagination import Pagination
 
 router = APIRouter(prefix="/events", tags=["events"])
@@ -44,11 +42,9 @@ def list_admin_events(context: Context, page: Pagination) -> EventPage:
 
 
 @admin_router.post("", status_code=201)
-def create_event(body: EventCreate, context: Context, user: CurrentUser) -> Event:
+def create_event(body: EventCreate, context: Context) -> Event:
     """Create a draft."""
     with context.database.begin_write() as session:
-        # The lock makes a concurrent retry wait for the first request's row.
-        lock_user(session, user.id)
         return Event.model_validate(service.create_event(session, body))
 
 

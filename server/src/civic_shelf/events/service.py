@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from civic_shelf.errors import InvalidFieldsError, NotFoundError
 from civic_shelf.events.schemas import EventCreate, EventUpdate
+from civic_shelf.inserts import insert_once
 from civic_shelf.locks import lock_row
 from civic_shelf.models import Event
 from civic_shelf.notifications.service import broadcast_event, delete_event_broadcast
@@ -41,10 +42,9 @@ def lock_event(session: Session, event_id: UUID) -> Event:
 
 def create_event(session: Session, values: EventCreate) -> Event:
     """Insert a draft, or return the event that already has `values.id`."""
-    event = session.get(Event, values.id) or Event(**values.model_dump())
+    event = Event(**values.model_dump())
     _check_time_range(event)
-    session.add(event)
-    return event
+    return insert_once(session, event)
 
 
 def update_event(session: Session, event_id: UUID, changes: EventUpdate) -> Event:

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from civic_shelf.errors import NotFoundError
+from civic_shelf.inserts import insert_once
 from civic_shelf.locks import lock_row
 from civic_shelf.models import Reward
 from civic_shelf.pagination import Keyset, PageRequest
@@ -33,9 +34,7 @@ def lock_reward(session: Session, reward_id: UUID) -> Reward:
 
 def create_reward(session: Session, values: schemas.RewardCreate) -> Reward:
     """Insert a reward, or return the one that already has `values.id`."""
-    reward = session.get(Reward, values.id) or Reward(**values.model_dump())
-    session.add(reward)
-    return reward
+    return insert_once(session, Reward(**values.model_dump()))
 
 
 def update_reward(session: Session, reward_id: UUID, changes: schemas.RewardUpdate) -> Reward:

@@ -64,12 +64,8 @@ def get_admin_reward(reward_id: UUID, context: Context) -> schemas.Reward:
 
 
 @admin_router.post("/rewards", status_code=201)
-def create_reward(
-    body: schemas.RewardCreate, context: Context, user: CurrentUser
-) -> schemas.Reward:
+def create_reward(body: schemas.RewardCreate, context: Context) -> schemas.Reward:
     with context.database.begin_write() as session:
-        # The lock makes a concurrent retry wait for the first request's row.
-        lock_user(session, user.id)
         return schemas.Reward.model_validate(catalog.create_reward(session, body))
 
 
