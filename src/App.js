@@ -13,6 +13,7 @@ import ConfirmProvider from './components/ConfirmProvider';
 import CrashScreen from './components/CrashScreen';
 import OverlayProvider from './components/OverlayProvider';
 import ToastHost from './components/ToastHost';
+import PointsCelebration from './containers/Rewards/PointsCelebration';
 import { createI18n } from './i18n';
 import RootNavigator from './RootNavigator';
 import { ServicesContext } from './ServicesContext';
@@ -41,6 +42,7 @@ function App({ services }) {
                       </ConfirmProvider>
                     </ErrorBoundary>
                   </OverlayProvider>
+                  <PointsCelebration />
                   <ToastHost />
                 </AppThemeProvider>
               </KeyboardProvider>

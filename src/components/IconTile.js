@@ -6,7 +6,7 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** A decorative square that shows `icon`, or a short `text` such as a number. */
-function IconTile({ icon, text, tone = 'primary', size = 44 }) {
+function IconTile({ icon, text, tone = 'primary', size = 44, isRound }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
 
@@ -15,6 +15,7 @@ function IconTile({ icon, text, tone = 'primary', size = 44 }) {
       aria-hidden
       style={[
         styles.tile,
+        isRound && styles.round,
         { width: size, height: size, backgroundColor: colors[background] },
       ]}>
       {icon ? (
@@ -34,6 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.input,
   },
+  round: { borderRadius: RADIUS.pill },
 });
 
 export default IconTile;

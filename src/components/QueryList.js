@@ -44,12 +44,6 @@ function QueryList({
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
 
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <LegendList
       data={query.items}
@@ -76,7 +70,7 @@ function QueryList({
           {footer}
         </View>
       }
-      onEndReached={fetchNextPage}
+      onEndReached={query.fetchNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -31,6 +31,11 @@ export async function openShelf(segment = 'Loans') {
   await selectTab(segment);
 }
 
+export async function openProfileItem(name) {
+  await selectTab('Profile');
+  await pressButton(name);
+}
+
 /** Borrows `title` from Home and waits until its download has opened. */
 export async function borrowAndOpen(title) {
   await openBookDetail(title);

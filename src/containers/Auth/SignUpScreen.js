@@ -2,17 +2,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import EducationLevelField from '../../components/EducationLevelField';
 import FormScreen from '../../components/FormScreen';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
-import TextField from '../../components/TextField';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useAuthActions } from '../../store/session';
-import { getDisplayNameRules } from '../../utils/accountRules';
 import { getNextFieldProps } from '../../utils/focusChain';
+import EducationLevelField from './EducationLevelField';
 import EmailField from './EmailField';
+import NameField from './NameField';
 import NewPasswordField from './NewPasswordField';
 
 const DEFAULT_VALUES = {
@@ -44,15 +43,7 @@ function SignUpScreen() {
       }>
       <Text color="onSurfaceVariant">{t('signUp.message')}</Text>
       {errorMessage && <Notice message={errorMessage} />}
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('fields.name')}
-        rules={getDisplayNameRules(t)}
-        autoCapitalize="words"
-        autoComplete="name"
-        {...getNextFieldProps(form, 'email')}
-      />
+      <NameField control={form.control} {...getNextFieldProps(form, 'email')} />
       <EmailField
         control={form.control}
         {...getNextFieldProps(form, 'password')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import LendingButton from '../Lending/LendingButton';
 import { useLendingActions } from '../Lending/useLendingActions';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 import ShelfCard from './ShelfCard';
 
 /** A loan that passed its due date while the server could not be reached. */

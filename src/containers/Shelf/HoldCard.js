@@ -4,7 +4,7 @@ import { useNow } from '../../store/time';
 import { formatHoldCountdown } from '../../utils/dueDate';
 import LendingButton from '../Lending/LendingButton';
 import { useLendingActions } from '../Lending/useLendingActions';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 import ShelfCard from './ShelfCard';
 
 function HoldCard({ hold }) {

@@ -4,7 +4,7 @@ import QueryList from '../../components/QueryList';
 import { useIsOffline } from '../../store/connection';
 import { useHolds } from '../../store/holds';
 import BrowsePrompt from '../Browse/BrowsePrompt';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 import HoldCard from './HoldCard';
 
 function HoldList() {

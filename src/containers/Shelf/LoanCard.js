@@ -7,7 +7,7 @@ import { useNow } from '../../store/time';
 import { describeDueDate } from '../../utils/dueDate';
 import LendingButton from '../Lending/LendingButton';
 import { useLendingActions } from '../Lending/useLendingActions';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 import DownloadButton from './DownloadButton';
 import LoanProgress from './LoanProgress';
 import ShelfCard from './ShelfCard';

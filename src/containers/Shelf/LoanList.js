@@ -5,7 +5,7 @@ import { MAX_ACTIVE_LOANS } from '../../constants';
 import { useIsOffline } from '../../store/connection';
 import { useExpiredLoans, useLoans } from '../../store/loans';
 import BrowsePrompt from '../Browse/BrowsePrompt';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 import ExpiredLoanCard from './ExpiredLoanCard';
 import LoanCard from './LoanCard';
 

@@ -5,7 +5,7 @@ import ProgressBar from '../../components/ProgressBar';
 import { useReadingProgress } from '../../store/readingState';
 import { SPACING } from '../../theme';
 import { formatMegabytes, formatPercent } from '../../utils/format';
-import Caption from './Caption';
+import Caption from '../../components/Caption';
 
 const IDLE_STATUSES = ['none', 'complete', 'expired'];
 

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EDUCATION_LEVELS } from '../constants';
-import Chip from './Chip';
-import ChipRow from './ChipRow';
-import Text from './Text';
+import { EDUCATION_LEVELS } from '../../constants';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import Text from '../../components/Text';
 
 function EducationLevelField({ control }) {
   const { t } = useTranslation();

@@ -1,0 +1,45 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import FormScreen from '../../components/FormScreen';
+import Notice from '../../components/Notice';
+import { useFormSubmit } from '../../components/useFormSubmit';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useAccountActions, useSession } from '../../store/session';
+import EducationLevelField from '../Auth/EducationLevelField';
+import NameField from '../Auth/NameField';
+
+function EditProfileScreen() {
+  const { t } = useTranslation('profile');
+  const { displayName, educationLevel } = useSession().user;
+  const { updateAccount } = useAccountActions();
+  const form = useForm({ defaultValues: { displayName, educationLevel } });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values => {
+      await updateAccount(values);
+      leaveScreen();
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t('screens.EditProfile')}
+      footer={
+        <Button
+          label={t('common:save')}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      {errorMessage && <Notice message={errorMessage} />}
+      <NameField control={form.control} helperText={t('nameHelp')} />
+      <EducationLevelField control={form.control} />
+    </FormScreen>
+  );
+}
+
+export default EditProfileScreen;

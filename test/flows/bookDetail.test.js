@@ -1,0 +1,151 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  openBookDetail,
+  pressButton,
+  pressControl,
+} from '../support/appActions';
+import {
+  createLibraryWithLentTitle,
+  createLibraryWithTitle,
+} from '../support/lendingScenarios';
+import { renderApp } from '../support/renderApp';
+import { buildSamplePdf } from '../support/sampleBooks';
+
+async function renderBookDetail({ library, title, account }, deviceState) {
+  const device = await renderApp({ library, account, ...deviceState });
+  await openBookDetail(title);
+  return device;
+}
+
+describe('Book Detail', () => {
+  it.each([
+    [{ copiesTotal: 3 }, '3 of 3 available'],
+    [{ unlimitedCopies: true }, 'Always available'],
+  ])('states the availability of %j', async (titleFields, expectedText) => {
+    await renderBookDetail(await createLibraryWithTitle(titleFields));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('warns that a PDF is a scan', async () => {
+    const file = buildSamplePdf({ pageTexts: ['', ''] });
+
+    await renderBookDetail(await createLibraryWithTitle({ file }));
+
+    expect(await screen.findByText(/scan with no text/)).toBeOnTheScreen();
+  });
+
+  it('shares a citation in the chosen style', async () => {
+    const device = await renderBookDetail(
+      await createLibraryWithTitle({
+        author: 'John Stuart Mill',
+        publicationYear: 1859,
+      }),
+    );
+
+    await pressButton('Cite this book');
+    await pressControl('radio', 'MLA');
+    await pressButton('Share citation');
+
+    await waitFor(() =>
+      expect(device.getState().sharedTexts).toMatchObject([
+        { message: 'Mill, John Stuart. On Liberty. 1859.' },
+      ]),
+    );
+  });
+
+  it('saves the book for later', async () => {
+    const scenario = await createLibraryWithTitle();
+    await renderBookDetail(scenario);
+
+    await pressButton('Save for later');
+
+    await screen.findByRole('button', { name: 'Remove from Saved for later' });
+    expect(await scenario.account.listItems('/saved-titles')).toHaveLength(1);
+  });
+
+  it('opens another book of the category', async () => {
+    const scenario = await createLibraryWithTitle();
+    await scenario.library.createTitle({ title: 'Leviathan' });
+    await renderBookDetail(scenario);
+    await screen.findByText('More in this category');
+
+    await pressButton(/^Leviathan/);
+
+    expect(
+      await screen.findByRole('heading', { name: 'Leviathan' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens from a link at launch', async () => {
+    const { library, title, account } = await createLibraryWithTitle();
+
+    await renderApp({
+      library,
+      account,
+      initialUrl: `civicshelf://books/${title.id}`,
+    });
+
+    expect(
+      await screen.findByRole('heading', { name: 'On Liberty' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Book Detail with every copy out', () => {
+  it('estimates the wait before joining', async () => {
+    await renderBookDetail(await createLibraryWithLentTitle());
+
+    expect(
+      await screen.findByText('About 14 days to wait if you join now'),
+    ).toBeOnTheScreen();
+  });
+
+  it('estimates the wait after joining', async () => {
+    await renderBookDetail(await createLibraryWithLentTitle(), {
+      notificationPermission: 'granted',
+    });
+
+    await pressButton('Join queue');
+
+    expect(
+      await screen.findByText(/^About 14 days to wait\. We will tell you/),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains notifications before the system asks', async () => {
+    const device = await renderBookDetail(await createLibraryWithLentTitle());
+
+    await pressButton('Join queue');
+
+    expect(
+      await screen.findByText('Know when it is your turn'),
+    ).toBeOnTheScreen();
+    expect(device.getState().notificationPermission).toBe('undetermined');
+  });
+
+  it('requests permission once the user agrees', async () => {
+    const device = await renderBookDetail(await createLibraryWithLentTitle());
+    await pressButton('Join queue');
+
+    await pressButton('Allow notifications');
+
+    await waitFor(() =>
+      expect(device.getState().notificationPermission).toBe('granted'),
+    );
+  });
+
+  it('leaves the queue after confirmation', async () => {
+    const scenario = await createLibraryWithLentTitle();
+    await scenario.account.joinQueue(scenario.title);
+    await renderBookDetail(scenario);
+
+    await pressButton('Leave queue');
+    await screen.findByText('Leave the queue?');
+    await pressButton('Leave queue');
+
+    await screen.findByRole('button', { name: 'Join queue' });
+    expect(await scenario.account.listItems('/holds')).toEqual([]);
+  });
+});
