@@ -18,8 +18,12 @@ function createProject(platform, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/support/jest/environment.mjs',
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/jest/layoutEvents.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/jest/failOnConsole.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
     ],

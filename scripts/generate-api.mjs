@@ -16,15 +16,11 @@ const { values: options } = parseArgs({
   options: { check: { type: 'boolean' } },
 });
 
-const openapiJson = execFileSync(
-  PYTHON_PATH,
-  [path.join(PROJECT_DIRECTORY, 'scripts/print_openapi.py')],
-  {
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  },
-);
+const openapiJson = execFileSync(PYTHON_PATH, ['-m', 'civic_shelf.openapi'], {
+  encoding: 'utf8',
+  maxBuffer: Infinity,
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
 const typeNodes = await openapiTypescript(JSON.parse(openapiJson));
 const contentsByPath = {
   'server/openapi.json': openapiJson,

@@ -25,6 +25,7 @@ export function createFakeServices({
 }) {
   state.update({
     isSplashVisible: true,
+    isScreenAwake: false,
     pushAccessToken: null,
     utterance: null,
   });

@@ -18,6 +18,7 @@ const DEFAULT_STATE = {
 
   // What the app has asked the operating system to do.
   isSplashVisible: true,
+  isScreenAwake: false,
   pushAccessToken: null,
   utterance: null,
   displayedNotifications: [],

@@ -34,21 +34,3 @@ export function createFakePushGateway({ state, clock, notifications }) {
     controls: { emitPush, emitPushStatus: statusChanges.emit },
   };
 }
-
-/** Returns a PushGateway that delivers the messages of `serverGateway` and of the fake. */
-export function connectServerGateway({ service, controls }, serverGateway) {
-  serverGateway.onMessage(controls.emitPush);
-  serverGateway.onStatusChange(controls.emitPushStatus);
-
-  return {
-    ...service,
-    register(accessToken) {
-      service.register(accessToken);
-      serverGateway.register(accessToken);
-    },
-    unregister() {
-      serverGateway.unregister();
-      service.unregister();
-    },
-  };
-}

@@ -1,7 +1,7 @@
 const BEGIN_PATTERN = /^\s*begin\b/i;
 const END_PATTERN = /^\s*(commit|end|rollback(?!\s+to))\b/i;
 const READ_PATTERN = /^\s*select\b/i;
-const ALLOCATION_PATTERN = /^\s*(insert|update|replace|create|alter)\b/i;
+const ALLOCATION_PATTERN = /^\s*(insert|update|replace)\b/i;
 const PRAGMA_ASSIGNMENT_PATTERN = /^\s*pragma\s+\w+\s*=/i;
 
 /** Applies the binding rules of op-sqlite. */

@@ -63,7 +63,10 @@ export function createFakeSystem({ state, moveFocus }) {
     },
     calendar: createCalendar(state),
     connectivity: createConnectivity(state),
-    device: { getFreeBytes: async () => state.get().freeBytes },
+    device: {
+      getFreeBytes: async () => state.get().freeBytes,
+      setScreenAwake: isScreenAwake => state.update({ isScreenAwake }),
+    },
     imageCache: { clear: async () => {} },
     links: {
       openUrl: async url => state.append('openedUrls', url),

@@ -1,0 +1,20 @@
+@import 'pdfjs-dist/web/pdf_viewer.css' layer(pdfjs);
+
+:root {
+  color-scheme: normal;
+}
+
+.pdf-container {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  overflow: auto;
+}
+
+.pdf-container .pdfViewer {
+  margin: auto;
+}
+
+.pdf-container.is-paged .pdfViewer .page {
+  margin: 0;
+}

@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
+export function useDeviceState({ state }) {
+  return useSyncExternalStore(state.subscribe, state.get);
+}
