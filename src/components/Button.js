@@ -63,7 +63,7 @@ function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        mode === 'text' && styles.text,
+        mode === 'text' && (isCompact ? styles.compactText : styles.text),
         { backgroundColor: colors[background] },
         border && { borderWidth, borderColor: colors[border] },
         isDisabled && styles.disabled,
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   text: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md },
+  compactText: { paddingHorizontal: SPACING.sm },
   disabled: { opacity: 0.75 },
 });
 

@@ -18,7 +18,7 @@ async function renderWithBookmarkedLoan({ isConnected = true } = {}) {
   const device = await renderApp({ library, account });
   await borrowAndOpen(title);
   device.setState({ isConnected });
-  await pressButton('Add bookmark');
+  await pressButton('Bookmark this page');
   await screen.findByRole('button', { name: 'Remove bookmark' });
   await device.relaunch();
   return { library, account, device };
@@ -63,7 +63,7 @@ describe('sign-out', () => {
     await signOut();
 
     await findWelcome();
-    await waitFor(() => expect(device.listFiles()).toEqual([]));
+    await waitFor(async () => expect(await device.listFiles()).toEqual([]));
   });
 
   it('warns about changes that are not sent', async () => {
@@ -101,7 +101,7 @@ describe('account deletion', () => {
     await deleteAccount(account.password);
 
     await findWelcome();
-    await waitFor(() => expect(device.listFiles()).toEqual([]));
+    await waitFor(async () => expect(await device.listFiles()).toEqual([]));
   });
 
   it('keeps everything when the password is wrong', async () => {
@@ -110,6 +110,6 @@ describe('account deletion', () => {
     await deleteAccount('wrong-password');
 
     await screen.findByText('That password is not right');
-    expect(device.listFiles()).not.toEqual([]);
+    expect(await device.listFiles()).not.toEqual([]);
   });
 });

@@ -34,7 +34,7 @@ async function openCategory() {
 
 function listTitleNames() {
   return screen
-    .getAllByRole('button', { name: /, (ePUB|PDF)$/ })
+    .getAllByRole('button', { name: /Voter Education Office, .*(ePUB|PDF)$/ })
     .map(row => row.props.accessibilityLabel.split(',')[0]);
 }
 

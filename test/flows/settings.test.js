@@ -89,7 +89,7 @@ describe('Settings', () => {
     await pressButton('Remove');
 
     await screen.findByText('No books on this phone');
-    expect(device.listFiles()).toEqual([]);
+    expect(await device.listFiles()).toEqual([]);
     expect(await account.listItems('/loans?state=active')).toHaveLength(1);
   });
 

@@ -51,7 +51,7 @@ describe('returning a book', () => {
 
     await returnBook();
 
-    await waitFor(() => expect(device.listFiles()).toEqual([]));
+    await waitFor(async () => expect(await device.listFiles()).toEqual([]));
   });
 
   it('adds it to History', async () => {

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import BookCover from '../../components/BookCover';
@@ -18,9 +19,9 @@ function ReadyHoldCard({ hold }) {
   const { title } = hold;
 
   return (
-    <Card color="tertiaryContainer">
+    <Card color="tertiaryContainer" style={styles.card}>
       <Row
-        leading={<BookCover title={title} width={42} />}
+        leading={<BookCover title={title} width={38} />}
         trailing={
           <LendingButton
             label={t('lending:borrow')}
@@ -46,5 +47,9 @@ function ReadyHoldCard({ hold }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingEnd: 10 },
+});
 
 export default ReadyHoldCard;

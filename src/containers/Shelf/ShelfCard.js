@@ -22,7 +22,7 @@ function ShelfCard({ title, badge, actions, children }) {
       label={t('aboutBook', { title: title.title })}
       onPress={() => navigation.navigate('Book', { titleId: title.id })}
       style={styles.cover}>
-      <BookCover title={title} width={88} />
+      <BookCover title={title} width={82} />
     </Touchable>
   );
 
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.xs,
+    gap: 2,
     marginTop: SPACING.sm,
   },
   stackedActions: { gap: SPACING.sm, marginTop: SPACING.md },

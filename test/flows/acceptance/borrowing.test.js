@@ -19,7 +19,7 @@ describe('acceptance check 2: borrow', () => {
     await pressButton('Borrow');
 
     expect(await screen.findByTestId('web-view')).toBeOnTheScreen();
-    expect(device.listFiles()).toHaveLength(1);
+    expect(await device.listFiles()).toHaveLength(1);
     const [loan] = await account.listItems('/loans');
     expect(differenceInHours(loan.dueAt, loan.borrowedAt)).toBe(14 * 24);
     expect(await account.listItems('/points')).toMatchObject([{ delta: 5 }]);
@@ -60,6 +60,6 @@ describe('acceptance check 12: expiry', () => {
     expect(
       await screen.findByRole('heading', { name: 'Loan expired' }),
     ).toBeOnTheScreen();
-    await waitFor(() => expect(device.listFiles()).toEqual([]));
+    await waitFor(async () => expect(await device.listFiles()).toEqual([]));
   });
 });
