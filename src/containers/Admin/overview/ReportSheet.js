@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { format, subMonths } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import Sheet from '../../../components/Sheet';
+import Text from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useToast } from '../../../components/useToast';
+import { useReportActions } from '../../../store/admin/reports';
+import { useIsOffline } from '../../../store/connection';
+import { useNow } from '../../../store/time';
+import { SPACING } from '../../../theme';
+
+function ReportSheet({ onClose }) {
+  const { t } = useTranslation('admin');
+  const { showMessage } = useToast();
+  const { saveUsageReport } = useReportActions();
+  const isOffline = useIsOffline();
+  const [monthsAgo, setMonthsAgo] = useState(0);
+  const month = subMonths(useNow(), monthsAgo);
+  const monthName = format(month, 'MMMM yyyy');
+  useAnnouncement(monthName);
+
+  async function saveReport() {
+    const isSaved = await saveUsageReport(format(month, 'yyyy-MM'));
+    if (isSaved) {
+      showMessage(t('report.saved'));
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={t('report.heading')} onClose={onClose}>
+      <Text color="onSurfaceVariant">{t('report.message')}</Text>
+      <Card color="surfaceVariant" style={styles.stepper}>
+        <IconButton
+          icon="chevron-left"
+          label={t('report.previousMonth')}
+          onPress={() => setMonthsAgo(monthsAgo + 1)}
+        />
+        <Text variant="bookTitle" isCentered style={styles.month}>
+          {monthName}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('report.nextMonth')}
+          isDisabled={monthsAgo === 0}
+          onPress={() => setMonthsAgo(monthsAgo - 1)}
+        />
+      </Card>
+      <Button
+        icon="tray-arrow-down"
+        label={t('report.save')}
+        isDisabled={isOffline}
+        onPress={saveReport}
+      />
+      {isOffline && (
+        <Text variant="caption" color="onSurfaceVariant" isCentered>
+          {t('report.offline')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  month: { flex: 1 },
+});
+
+export default ReportSheet;
