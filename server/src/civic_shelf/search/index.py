@@ -104,14 +104,14 @@ def rank_pages(
                 PARTITION BY page_id / {PAGE_IDS_PER_BOOK} ORDER BY score, page_id
             ) AS page_rank FROM matches
         )
-        SELECT id, label, locators, text FROM ranked JOIN text_pages ON text_pages.id = page_id
+        SELECT text_pages.* FROM ranked JOIN text_pages ON text_pages.id = page_id
         WHERE page_rank <= :pages_per_book ORDER BY page_rank
     """).bindparams(
         bindparam("book_ids", book_ids, expanding=True),
         expression=build_expression(phrases),
         pages_per_book=pages_per_book,
     )
-    columns = statement.columns(TextPage.id, TextPage.label, TextPage.locators, TextPage.text)
+    columns = statement.columns(*TextPage.__table__.columns)
     return session.scalars(select(TextPage).from_statement(columns)).all()
 
 

@@ -31,7 +31,7 @@ def parse_content_document(data: bytes) -> Element:
     try:
         return parse_xml(NAMED_ENTITY_PATTERN.sub(replace_named_entity, data))
     except etree.XMLSyntaxError as error:
-        if error.code in RESOURCE_ERROR_CODES:
+        if error.code in RESOURCE_ERROR_CODES:  # type: ignore[attr-defined]
             raise ParseError(f"XML document exceeds a parser limit: {error.msg}") from error
         return parse_html(data)
 

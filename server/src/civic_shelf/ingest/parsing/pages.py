@@ -37,23 +37,27 @@ def write_pages(pages: Iterable[ParsedPage], output_directory: Path) -> TextTota
     totals = TextTotals()
     with (output_directory / PAGES_FILE_NAME).open("w", encoding="utf-8") as output:
         for page_number, page in enumerate(pages, start=1):
-            text = PARAGRAPH_SEPARATOR.join(page.paragraphs)
-            totals.character_count += len(text)
-            totals.nonempty_page_count += bool(text)
+            record = build_page_record(page_number, page)
+            totals.character_count += len(record["text"])
+            totals.nonempty_page_count += bool(record["text"])
             if totals.character_count > MAX_BOOK_CHARACTERS:
                 raise ParseError(f"character_count exceeds limit={MAX_BOOK_CHARACTERS}")
             if page_number > MAX_PAGE_COUNT:
                 raise ParseError(f"page_count exceeds limit={MAX_PAGE_COUNT}")
-            record = PageRecord(
-                page_number=page_number,
-                label=page.label,
-                text=text,
-                locators=page.locators,
-                # Tokenising here keeps that work out of the server's write transaction.
-                index_text=build_index_text(text),
-            )
             output.write(json.dumps(record, ensure_ascii=False) + "\n")
     return totals
+
+
+def build_page_record(page_number: int, page: ParsedPage) -> PageRecord:
+    text = PARAGRAPH_SEPARATOR.join(page.paragraphs)
+    return PageRecord(
+        page_number=page_number,
+        label=page.label,
+        text=text,
+        locators=page.locators,
+        # Tokenising here keeps that work out of the server's write transaction.
+        index_text=build_index_text(text),
+    )
 
 
 def read_pages(output_directory: Path) -> Iterator[PageRecord]:

@@ -2,10 +2,12 @@
 
 import ctypes
 from pathlib import Path
+from typing import cast
 
 import pypdfium2
 from lxml import etree
 from pypdf import PdfReader
+from pypdf.generic import StreamObject
 
 from civic_shelf.ingest.parsing.isbn import find_isbn
 from civic_shelf.ingest.parsing.markup import Element, get_text, parse_xml
@@ -61,7 +63,7 @@ def read_xmp(input_path: Path) -> Element:
     """Return the XMP packet, for which PDFium has no API, or an empty element."""
     with input_path.open("rb") as stream:
         try:
-            xmp = PdfReader(stream).root_object["/Metadata"].get_object()
+            xmp = cast(StreamObject, PdfReader(stream).root_object["/Metadata"])
             return parse_xml(xmp.get_data().strip(b"\0 \t\r\n"))
         except Exception:  # XMP is optional, and pypdf raises arbitrary types for a damaged one.
             return etree.Element("xmpmeta")
@@ -74,7 +76,7 @@ def list_xmp_values(xmp: Element, tag: str) -> list[str]:
         for element in xmp.iter(tag)
         for item in element.findall(".//{*}li") or [element]
     ]
-    values += [clean_text(dict(node.items()).get(tag, "")) for node in xmp.iter("{*}Description")]
+    values += [clean_text(node.get(tag, "")) for node in xmp.iter("{*}Description")]
     return [value for value in values if value]
 
 

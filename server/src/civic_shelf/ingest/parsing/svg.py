@@ -8,13 +8,13 @@ import resvg_py
 from lxml import etree
 
 from civic_shelf.ingest.parsing.archive import Archive, resolve_href
-from civic_shelf.ingest.parsing.image import MAX_IMAGE_SIDE
 from civic_shelf.ingest.parsing.markup import Element, get_local_name, parse_xml
 
 HREF_ATTRIBUTE_PATTERN = re.compile(r"(\{.*\})?href")
 RASTER_DATA_URL_PATTERN = re.compile(r"data:image/(jpe?g|png|gif|webp);base64,")
 RASTER_SUBTYPES = {".jpg": "jpeg", ".jpeg": "jpeg", ".png": "png", ".gif": "gif", ".webp": "webp"}
 CSS_DOTS_PER_INCH = 96
+MAX_RASTER_SIDE = 900
 
 
 def rasterize_svg(archive: Archive, path: str) -> bytes:
@@ -25,8 +25,8 @@ def rasterize_svg(archive: Archive, path: str) -> bytes:
             inline_image(element, archive, path)
     return resvg_py.svg_to_bytes(
         svg_string=etree.tostring(root, encoding="unicode"),
-        width=MAX_IMAGE_SIDE,
-        height=MAX_IMAGE_SIDE,
+        width=MAX_RASTER_SIDE,
+        height=MAX_RASTER_SIDE,
         dpi=CSS_DOTS_PER_INCH,
     )
 

@@ -12,7 +12,8 @@ INVISIBLE_PATTERN = re.compile(
 # Latin ligatures and Arabic presentation forms, which nobody types into a search field.
 PRESENTATION_FORM_PATTERN = re.compile("[\ufb00-\ufdff\ufe70-\ufefc]+")
 LANGUAGE_TAG_PATTERN = re.compile(r"[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8}){0,3}")
-YEAR_PATTERN = re.compile(r"(?<![0-9])(1[0-9]|20)[0-9]{2}")
+# A year alone, or at the start of YYYYMMDD.
+YEAR_PATTERN = re.compile(r"(?<![0-9])((?:1[0-9]|20)[0-9]{2})(?:[0-9]{4})?(?![0-9])")
 
 
 def clean_text(text: str) -> str:
@@ -37,4 +38,4 @@ def find_language(candidates: Iterable[str]) -> str:
 
 def find_year(dates: Iterable[str]) -> int | None:
     matches = (YEAR_PATTERN.search(date) for date in dates)
-    return next((int(match[0]) for match in matches if match), None)
+    return next((int(match[1]) for match in matches if match), None)

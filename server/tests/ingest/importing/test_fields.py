@@ -1,0 +1,33 @@
+import pytest
+
+from civic_shelf.ingest.importing.fields import RowError, parse_title_fields
+
+
+@pytest.mark.parametrize(
+    ("cells", "field_name", "expected"),
+    [
+        ({}, "copies_total", 1),
+        ({"copies": "3.0"}, "copies_total", 3),
+        ({"copies": "3,00"}, "copies_total", 3),
+        ({"copies": "Unlimited"}, "unlimited_copies", True),
+        ({"levels": "Non-formal, BASIC"}, "levels", ["basic", "nonformal"]),
+        ({"levels": "higher | basic / basic"}, "levels", ["basic", "higher"]),
+    ],
+)
+def test_parses_a_cell(cells, field_name, expected):
+    assert getattr(parse_title_fields(cells), field_name) == expected
+
+
+@pytest.mark.parametrize(
+    ("column_name", "cell"),
+    [
+        ("copies", "501"),
+        ("copies", "2.5"),
+        ("copies", "1.000"),
+        ("loan days", "0"),
+        ("levels", "basic, expert"),
+    ],
+)
+def test_error_names_the_column_and_the_value(column_name, cell):
+    with pytest.raises(RowError, match=f"{column_name}='{cell}'"):
+        parse_title_fields({column_name: cell})
