@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import ExitStack, closing
 
 import pytest
@@ -7,9 +8,11 @@ from typer.testing import CliRunner
 from civic_shelf import cli
 from civic_shelf.app import create_app
 from civic_shelf.migrations.runner import migrate_database
+from civic_shelf.scheduler import run_all_jobs
 from tests.support.clock import FakeClock
 from tests.support.databases import build_environment, provision_settings
 from tests.support.factories import Factory
+from tests.support.mail import MailServer
 from tests.support.servers import run_server
 
 
@@ -103,6 +106,21 @@ def reader_client(create_client, reader):
 @pytest.fixture
 def librarian_client(create_client, librarian):
     return create_client(librarian)
+
+
+@pytest.fixture
+def run_jobs(context):
+    """Return a function that runs every scheduled job once."""
+    return lambda: asyncio.run(run_all_jobs(context))
+
+
+@pytest.fixture
+def mail_server(settings):
+    server = MailServer()
+    settings.smtp_host, settings.smtp_port = server.host, server.port
+    server.start()
+    yield server
+    server.stop()
 
 
 @pytest.fixture

@@ -75,6 +75,12 @@ class Factory:
         }
         return self.insert_row(Title(**defaults | fields))
 
+    def create_lent_title(self, **fields):
+        """Insert a title whose only copy is on loan to a new user."""
+        title = self.create_title(**fields)
+        self.create_loan(self.create_user(), title)
+        return title
+
     def create_loan(self, user, title, **fields):
         now = self._get_now()
         defaults = {"borrowed_at": now, "due_at": now + timedelta(days=title.loan_days)}

@@ -5,15 +5,17 @@ import socket
 import subprocess
 import sys
 import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from threading import Barrier
 
 import httpx2
 
 from tests.support.databases import build_environment
 
-COMMAND_PATH = Path(sys.executable).with_name("civic-shelf")
+COMMAND = [sys.executable, "-m", "civic_shelf"]
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -36,6 +38,18 @@ def wait_until(get_result):
     return result
 
 
+def map_concurrently(function, arguments):
+    """Call `function` on each argument in its own thread, all released at the same moment."""
+    barrier = Barrier(len(arguments), timeout=TIMEOUT_SECONDS)
+
+    def call_after_barrier(argument):
+        barrier.wait()
+        return function(argument)
+
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(call_after_barrier, arguments))
+
+
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
@@ -46,7 +60,7 @@ def run_server(settings, log_directory, workers=1, **popen_options):
     port = find_free_port()
     url = f"http://127.0.0.1:{port}"
     log_path = log_directory / f"server-{port}.log"
-    command = [COMMAND_PATH, "serve", "--port", str(port), "--workers", str(workers)]
+    command = [*COMMAND, "serve", "--port", str(port), "--workers", str(workers)]
     environment = {**os.environ, **build_environment(settings)}
     limits = httpx2.Limits(max_connections=None)
     with (

@@ -67,6 +67,7 @@ class Hold(Base):
             unique=True,
         ),
         create_partial_index("ix_holds_ready_expires_at", "expires_at", where="state = 'ready'"),
+        create_partial_index("ix_holds_waiting_title_id", "title_id", where="state = 'waiting'"),
         Index(None, "title_id", "state", "created_at"),
         Index(None, "user_id", "state"),
     )

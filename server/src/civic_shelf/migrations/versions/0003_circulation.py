@@ -69,6 +69,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outbox_emails_next_attempt_at"), "outbox_emails", ["next_attempt_at"])
     op.create_index(op.f("ix_outbox_emails_user_id"), "outbox_emails", ["user_id"])
     op.create_table(
+        "read_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_read_receipts_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "notification_id", name=op.f("pk_read_receipts")),
+    )
+    op.create_index(op.f("ix_read_receipts_notification_id"), "read_receipts", ["notification_id"])
+    op.create_table(
         "holds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -113,6 +130,13 @@ def upgrade() -> None:
         op.f("ix_holds_title_id_state_created_at"), "holds", ["title_id", "state", "created_at"]
     )
     op.create_index(op.f("ix_holds_user_id_state"), "holds", ["user_id", "state"])
+    op.create_index(
+        "ix_holds_waiting_title_id",
+        "holds",
+        ["title_id"],
+        sqlite_where=sa.text("state = 'waiting'"),
+        postgresql_where=sa.text("state = 'waiting'"),
+    )
     op.create_index(
         "uq_holds_open",
         "holds",
@@ -180,30 +204,13 @@ def upgrade() -> None:
         sqlite_where=sa.text("state = 'active'"),
         postgresql_where=sa.text("state = 'active'"),
     )
-    op.create_table(
-        "read_receipts",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("notification_id", sa.Uuid(), nullable=False),
-        sa.Column("read_at", sa.DateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["notification_id"],
-            ["notifications.id"],
-            name=op.f("fk_read_receipts_notification_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_read_receipts_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "notification_id", name=op.f("pk_read_receipts")),
-    )
-    op.create_index(op.f("ix_read_receipts_notification_id"), "read_receipts", ["notification_id"])
     op.execute("INSERT INTO notification_sequence (id, last_number) VALUES (1, 0)")
 
 
 def downgrade() -> None:
-    op.drop_table("read_receipts")
     op.drop_table("loans")
     op.drop_table("holds")
+    op.drop_table("read_receipts")
     op.drop_table("outbox_emails")
     op.drop_table("notifications")
     op.drop_table("notification_sequence")
