@@ -41,6 +41,7 @@ export async function getFileRange(
   return bytes;
 }
 
+/** @returns {Promise<import('./schema').components['schemas']['TitleText']>} */
 export async function listPageTexts(client, titleId, { params, signal }) {
   const response = await client.get(`/titles/${titleId}/text`, {
     params,

@@ -1,3 +1,4 @@
+/** @returns {Promise<import('./schema').components['schemas']['NotificationPage']>} */
 export async function listNotifications(client, params) {
   const response = await client.get('/notifications', { params });
   return response.data;

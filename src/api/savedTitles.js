@@ -1,3 +1,4 @@
+/** @returns {Promise<import('./schema').components['schemas']['TitlePage']>} */
 export async function listSavedTitles(client, params) {
   const response = await client.get('/saved-titles', { params });
   return response.data;

@@ -1,4 +1,8 @@
-import { createResponseError, createTransportError } from './errors';
+import {
+  CodedError,
+  createResponseError,
+  createTransportError,
+} from './errors';
 
 // The upload service reports no headers, so the body itself tells JSON from a portal's page.
 function parseBody(text) {
@@ -23,6 +27,10 @@ export async function uploadFile(
       throw createTransportError(cause, signal);
     });
 
+  // A reverse proxy with a lower size limit answers before the API does.
+  if (response.status === 413) {
+    throw new CodedError('file_too_large', `status=413, size=${file.size}`);
+  }
   const body = parseBody(response.body);
   if (response.status >= 300 || body === null) {
     throw createResponseError({ status: response.status, body });

@@ -49,35 +49,19 @@ function describeOpenFailure({ code, megabytesToFree = null }) {
   };
 }
 
-/** Keeps the book open until `signal` aborts, and reports each state to `onState`. */
-async function holdBookOpen(account, titleId, signal, onState) {
-  const abortEvent = new Promise(resolve =>
-    signal.addEventListener('abort', resolve),
-  );
-  const reportFailure = error => {
-    onState(describeOpenFailure(error));
-  };
-  const rethrowFailure = error => {
-    reportFailure(error);
+/** A damaged record is detected when it is read, which can be long after opening. */
+function watchReadFailures(book, onFailure) {
+  function reportFailure(error) {
+    onFailure(error);
     throw error;
-  };
-
-  const openedBook = await openBook(account, titleId, signal).catch(
-    reportFailure,
-  );
-  if (!openedBook) {
-    return;
   }
-  const { close, readRange, readPageTexts, ...fields } = openedBook;
-  const book = {
-    ...fields,
+
+  return {
+    ...book,
     readRange: (position, length) =>
-      readRange(position, length).catch(rethrowFailure),
-    readPageTexts: () => readPageTexts().catch(rethrowFailure),
+      book.readRange(position, length).catch(reportFailure),
+    readPageTexts: () => book.readPageTexts().catch(reportFailure),
   };
-  onState({ status: 'ready', book, megabytesToFree: null });
-  await abortEvent;
-  await close();
 }
 
 function useOpenedBook(account, titleId, isDownloaded) {
@@ -89,21 +73,29 @@ function useOpenedBook(account, titleId, isDownloaded) {
       return undefined;
     }
     const controller = new AbortController();
-    const handleState = nextState => {
+    const updateState = nextState => {
       if (!controller.signal.aborted) {
         setState(nextState);
       }
     };
-    const closing = holdBookOpen(
-      account,
-      titleId,
-      controller.signal,
-      handleState,
+    const handleFailure = error => updateState(describeOpenFailure(error));
+    const handleOpen = book => {
+      updateState({
+        status: 'ready',
+        book: watchReadFailures(book, handleFailure),
+        megabytesToFree: null,
+      });
+      return book;
+    };
+
+    const bookPromise = openBook(account, titleId, controller.signal).then(
+      handleOpen,
+      handleFailure,
     );
     return () => {
       controller.abort();
       setState(LOADING_STATE);
-      account.tasks.run(() => closing);
+      account.tasks.run(async () => (await bookPromise)?.close());
     };
   }, [account, titleId, isDownloaded, attemptCount]);
 

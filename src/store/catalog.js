@@ -19,7 +19,7 @@ function findLoadedTitle({ store, queryClient, loans, holds }, titleId) {
     ...store.get(loans.activeAtom),
     ...store.get(holds.activeAtom),
     ...listLoadedItems(queryClient, 'search'),
-    ...listLoadedItems(queryClient, 'loans'),
+    ...listLoadedItems(queryClient, 'loanHistory'),
   ];
   return [
     ...listLoadedItems(queryClient, 'titles'),

@@ -7,7 +7,7 @@ import { useListQuery, useSavedList } from './queries';
 import { useAccount } from './StoreContext';
 
 export function useLoans() {
-  return useSavedList(['loans', 'active'], useAccount().loans);
+  return useSavedList(['loans'], useAccount().loans);
 }
 
 export function useLoan(titleId) {
@@ -21,7 +21,7 @@ export function useExpiredLoans() {
 
 export function useLoanHistory() {
   return useListQuery({
-    queryKey: ['loans', 'ended'],
+    queryKey: ['loanHistory'],
     fetchPage: (client, cursor) =>
       listLoans(client, { state: 'ended', cursor }),
   });

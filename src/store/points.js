@@ -6,7 +6,7 @@ import { useAccount, useStoreEvent } from './StoreContext';
 
 export function usePointsBalance() {
   const { user } = useAccount();
-  useResourceRefresh(['points', 'balance'], user);
+  useResourceRefresh(['account'], user);
   return useAtomValue(user.valueAtom).pointsBalance;
 }
 

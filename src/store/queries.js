@@ -16,7 +16,7 @@ const SINGLE_PAGE = {
 // A failed refresh keeps the saved data on screen, so it is not an error state.
 export function selectStatus(query, hasData) {
   return {
-    isLoading: !hasData && query.isLoading,
+    isLoading: !hasData && query.isPending && query.isEnabled,
     error: hasData ? null : query.error,
     refetch: () => query.refetch(),
   };

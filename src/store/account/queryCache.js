@@ -7,10 +7,9 @@ import {
 
 const MAX_SAVED_PAGES = 5;
 
-/** The roots of the queries that show a loan, a hold or a title's availability. */
+/** The roots of the queries that a change to a loan or hold makes stale. */
 export const CIRCULATION_QUERY_ROOTS = [
-  'loans',
-  'holds',
+  'loanHistory',
   'title',
   'titles',
   'savedTitles',
@@ -35,10 +34,12 @@ export function createQueryClient() {
   });
 }
 
+/** Refetches the queries whose key starts with one of `roots`; never rejects. */
 export async function invalidateQueryRoots(queryClient, roots) {
-  await queryClient.invalidateQueries({
-    predicate: query => roots.includes(query.queryKey[0]),
-  });
+  const filters = { predicate: query => roots.includes(query.queryKey[0]) };
+  // Invalidation alone joins a first fetch in flight, whose response may predate the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
 
 function limitPages(data) {

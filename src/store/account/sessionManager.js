@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { deleteAccount } from '../../api/account';
 import { createAccount, createSession, revokeSession } from '../../api/auth';
 import { CodedError } from '../../api/errors';
@@ -93,20 +95,26 @@ export function createSessionManager(context) {
     await removeAccount();
   }
 
+  async function eraseAccount({ password }) {
+    await deleteAccount(account.client, { password });
+    await removeAccount();
+  }
+
+  // A double tap must not open or remove the account twice.
+  const mutex = new Mutex();
+  const startExclusively = session =>
+    mutex.runExclusive(() => startSession(session));
+  const endExclusively = endSession =>
+    mutex.runExclusive(() => account && endSession());
+
   return {
     restoreSession,
     closeAccount,
-    signOut,
     getAccount: () => account,
-    async signIn(credentials) {
-      await startSession(await createSession(publicClient, credentials));
-    },
-    async signUp(form) {
-      await startSession(await createAccount(publicClient, form));
-    },
-    async deleteAccount({ password }) {
-      await deleteAccount(account.client, { password });
-      await removeAccount();
-    },
+    signIn: credentials =>
+      createSession(publicClient, credentials).then(startExclusively),
+    signUp: form => createAccount(publicClient, form).then(startExclusively),
+    signOut: options => endExclusively(() => signOut(options)),
+    deleteAccount: form => endExclusively(() => eraseAccount(form)),
   };
 }
