@@ -1,6 +1,15 @@
 /** `selectFile(kind)` stands for the system picker and resolves to a File, or null if cancelled. */
 export function createFakeDocuments({ state, selectFile }) {
-  const filesByUri = new Map();
+  // A picked file stays readable until the next pick of the same kind.
+  const picksByKind = {};
+
+  function getPickedFile(uri) {
+    const pick = Object.values(picksByKind).find(item => item.uri === uri);
+    if (!pick) {
+      throw new Error(`ENOENT: uri=${uri}`);
+    }
+    return pick.file;
+  }
 
   return {
     async pickFile(kind) {
@@ -8,8 +17,8 @@ export function createFakeDocuments({ state, selectFile }) {
       if (!file) {
         return null;
       }
-      const uri = `content://documents/${filesByUri.size}`;
-      filesByUri.set(uri, file);
+      const uri = `file:///picked/${crypto.randomUUID()}`;
+      picksByKind[kind] = { uri, file };
       return { uri, name: file.name, size: file.size, type: file.type || null };
     },
 
@@ -20,8 +29,11 @@ export function createFakeDocuments({ state, selectFile }) {
       onProgress?.(0);
       const response = await fetch(url, {
         method: 'POST',
-        headers,
-        body: filesByUri.get(file.uri),
+        headers: {
+          ...headers,
+          'Content-Type': file.type ?? 'application/octet-stream',
+        },
+        body: getPickedFile(file.uri),
         signal,
       });
       onProgress?.(1);

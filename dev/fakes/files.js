@@ -63,13 +63,7 @@ export function createFakeFiles({ storage, state }) {
   }
 
   async function createFile(path) {
-    const parentPath = getParentPath(path);
-    if (
-      !ROOT_DIRECTORIES.includes(parentPath) &&
-      !(await getEntry(parentPath))
-    ) {
-      throw createFileError('ENOENT', parentPath);
-    }
+    await createDirectory(getParentPath(path));
     await remove(path);
     await setEntry(path, { isFile: true, size: 0 });
   }

@@ -13,7 +13,7 @@ function validateNotification({ id, channel, data = {} }) {
 
 export function createFakeNotifications({ state, clock }) {
   const presses = createEventChannel();
-  const pendingPresses = [];
+  let pendingPressData = null;
 
   function removeFromList(key, id) {
     state.update({ [key]: state.get()[key].filter(item => item.id !== id) });
@@ -47,7 +47,7 @@ export function createFakeNotifications({ state, clock }) {
     if (presses.hasSubscribers()) {
       presses.emit(notification.data);
     } else {
-      pendingPresses.push(notification.data);
+      pendingPressData = notification.data;
     }
   }
 
@@ -90,7 +90,10 @@ export function createFakeNotifications({ state, clock }) {
       state.update({ displayedNotifications: [], scheduledNotifications: [] });
     },
     onPress(handler) {
-      pendingPresses.splice(0).forEach(data => handler(data));
+      if (pendingPressData) {
+        handler(pendingPressData);
+        pendingPressData = null;
+      }
       return presses.subscribe(handler);
     },
     openSettings: async () =>

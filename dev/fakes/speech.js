@@ -1,3 +1,5 @@
+const ANDROID_MAX_TEXT_LENGTH = 4000;
+
 /** Creates a speech engine whose utterance lasts until a control or `stop` ends it. */
 export function createFakeSpeech({ state }) {
   let pendingResult = null;
@@ -10,8 +12,21 @@ export function createFakeSpeech({ state }) {
   }
 
   const service = {
-    speak(text, { language, rate } = {}) {
-      endUtterance()?.resolve('stopped');
+    async speak(text, { language, rate }) {
+      // The native engines would queue the text behind the current utterance.
+      if (pendingResult) {
+        throw new Error(
+          'speak() was called during an utterance; call stop() first',
+        );
+      }
+      if (
+        state.get().platform === 'android' &&
+        text.length > ANDROID_MAX_TEXT_LENGTH
+      ) {
+        throw new Error(
+          `text.length=${text.length} exceeds ${ANDROID_MAX_TEXT_LENGTH}`,
+        );
+      }
       return new Promise((resolve, reject) => {
         pendingResult = { resolve, reject };
         state.update({ utterance: { text, language, rate } });

@@ -67,7 +67,7 @@ export function createFakeSystem({ state, moveFocus }) {
       getFreeBytes: async () => state.get().freeBytes,
       setScreenAwake: isScreenAwake => state.update({ isScreenAwake }),
     },
-    imageCache: { clear: async () => {} },
+    imageCache: { clear: async () => state.update({ cachedImageUris: [] }) },
     links: {
       openUrl: async url => state.append('openedUrls', url),
       openAppSettings: async () => state.append('openedUrls', 'app-settings:'),

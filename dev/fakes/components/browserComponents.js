@@ -1,5 +1,4 @@
-import { Image } from 'react-native';
-
+import CachedImage from './CachedImage';
 import DateTimePicker from './DateTimePicker';
 import { keyboardComponents } from './keyboardComponents';
 import PdfView from './pdf/PdfView';
@@ -7,8 +6,7 @@ import WebView from './WebView';
 
 export const browserComponents = {
   ...keyboardComponents,
-  // The browser's HTTP cache does the caching.
-  CachedImage: Image,
+  CachedImage,
   DateTimePicker,
   PdfView,
   WebView,

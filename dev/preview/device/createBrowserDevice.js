@@ -6,6 +6,7 @@ import { version } from '../../../package.json';
 import { browserComponents } from '../../fakes/components/browserComponents';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createServerPushGateway } from '../../fakes/serverPushGateway';
+import { installAppearance } from './appearance';
 import { installBackButton } from './backButton';
 import { moveFocus, selectFile } from './browserActions';
 import { openBrowserStorage } from './browserStorage';
@@ -28,6 +29,7 @@ export function createBrowserDevice(deviceName, stateChanges) {
   const pushGateway = createServerPushGateway({ services, state, WebSocket });
 
   document.documentElement.dataset.platform = services.platform;
+  installAppearance(state);
   installFontScaling(state);
   // Bottom sheets call this method, which react-native-web has only under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -7,6 +7,7 @@ import { useDeviceState } from './useDeviceState';
 
 const MEGABYTE = 1024 ** 2;
 const PLATFORMS = { iOS: 'ios', Android: 'android' };
+const COLOR_SCHEMES = { Light: 'light', Dark: 'dark' };
 const FONT_SCALES = {
   '85%': 0.85,
   '100%': 1,
@@ -52,6 +53,11 @@ export default function DeviceControls({ device, onRelaunch }) {
         options={PLATFORMS}
         value={state.platform}
         onChange={changePlatform}
+      />
+      <Select
+        label="Appearance"
+        options={COLOR_SCHEMES}
+        {...bindState('colorScheme')}
       />
       <Select
         label="Text scale"

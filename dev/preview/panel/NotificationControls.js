@@ -15,7 +15,7 @@ const PERMISSIONS = {
 export default function NotificationControls({ device }) {
   const state = useDeviceState(device);
   const [error, setError] = useState(null);
-  const { pressNotification, runBackgroundFetch, setState } = device.controls;
+  const { runBackgroundFetch, setState } = device.controls;
 
   function emitPush(type) {
     emitFakePush(device, type).then(() => setError(null), setError);
@@ -38,14 +38,9 @@ export default function NotificationControls({ device }) {
         <button onClick={() => runBackgroundFetch()}>Background fetch</button>
       </div>
       {error && <span role="alert">{error.message}</span>}
-      {state.displayedNotifications.toReversed().map(({ id, title, body }) => (
-        <button
-          key={id}
-          className="notification"
-          onClick={() => pressNotification(id)}>
-          <strong>{title}</strong> {body}
-        </button>
-      ))}
+      {state.notificationPermission !== 'granted' && (
+        <small>Nothing is shown until permission is granted.</small>
+      )}
       {state.scheduledNotifications.map(({ id, title, timestamp }) => (
         <small key={id}>
           Scheduled for {format(timestamp, 'd MMM, HH:mm')}: {title}

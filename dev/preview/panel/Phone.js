@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import DeviceControls from './DeviceControls';
 import NotificationControls from './NotificationControls';
+import NotificationTray from './NotificationTray';
 import Section from './Section';
 import Select from './Select';
 import SystemActivity from './SystemActivity';
@@ -19,7 +20,6 @@ export default function Phone({ name, serverOffsetMs }) {
   const appliedOffsetMs = useRef(null);
   const [device, setDevice] = useState(null);
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES.Phone);
-  const [colorScheme, setColorScheme] = useState('light');
 
   // The device follows each change of the server clock, and keeps its own skew across a relaunch.
   useEffect(() => {
@@ -45,7 +45,7 @@ export default function Phone({ name, serverOffsetMs }) {
         ref={frame}
         title={`Screen of device ${name}`}
         src={getDeviceUrl()}
-        style={{ ...screenSize, colorScheme }}
+        style={screenSize}
         onLoad={event => setDevice(event.target.contentWindow.fakeDevice)}
       />
       <aside>
@@ -63,12 +63,6 @@ export default function Phone({ name, serverOffsetMs }) {
                 value={screenSize}
                 onChange={setScreenSize}
               />
-              <Select
-                label="Appearance"
-                options={{ Light: 'light', Dark: 'dark' }}
-                value={colorScheme}
-                onChange={setColorScheme}
-              />
               <DeviceControls
                 device={device}
                 onRelaunch={() => relaunchApp()}
@@ -76,6 +70,7 @@ export default function Phone({ name, serverOffsetMs }) {
             </Section>
             <NotificationControls device={device} />
             <SystemActivity device={device} />
+            <NotificationTray device={device} />
           </>
         )}
       </aside>

@@ -70,7 +70,8 @@ main {
   aside {
     display: grid;
     gap: 8px;
-    width: 290px;
+    grid-auto-rows: max-content;
+    width: 300px;
     max-height: var(--column-height);
     overflow-y: auto;
     scrollbar-width: thin;
@@ -161,12 +162,22 @@ select {
   gap: 4px;
 }
 
-.notification {
-  padding: 8px 10px;
-  border-color: transparent;
-  background: #fce7ba;
-  text-align: start;
-  white-space: normal;
+.tray {
+  position: sticky;
+  bottom: 0;
+  display: grid;
+  gap: 4px;
+  max-height: 200px;
+  overflow-y: auto;
+
+  button {
+    padding: 8px 12px;
+    border-color: #f2b33d;
+    border-radius: 14px;
+    background: #fce7ba;
+    text-align: start;
+    white-space: normal;
+  }
 
   strong {
     display: block;

@@ -29,7 +29,8 @@ export default function TestPdfView({ ref, ...props }) {
   const handleError = useEffectEvent(error => props.onError?.(error));
 
   useImperativeHandle(ref, () => ({
-    setPage: page => props.onPageChanged?.(page, pageCount.current),
+    setPage: page =>
+      queueMicrotask(() => props.onPageChanged?.(page, pageCount.current)),
   }));
 
   useEffect(() => {

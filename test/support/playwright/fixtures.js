@@ -44,21 +44,15 @@ const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
 
-    await provide(
-      async ({ viewport = PHONE_VIEWPORT, colorScheme, ...options } = {}) => {
-        const context = await browser.newContext({
-          viewport,
-          colorScheme,
-          hasTouch: true,
-        });
-        contexts.push(context);
-        const page = await context.newPage();
-        page.on('pageerror', error =>
-          pageErrors.push(error.stack || error.message),
-        );
-        return launchDevice(page, { previewUrl, ...options });
-      },
-    );
+    await provide(async ({ viewport = PHONE_VIEWPORT, ...options } = {}) => {
+      const context = await browser.newContext({ viewport, hasTouch: true });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error =>
+        pageErrors.push(error.stack || error.message),
+      );
+      return launchDevice(page, { previewUrl, ...options });
+    });
 
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors).toEqual([]);

@@ -14,7 +14,9 @@ export default function PdfView({ ref, ...props }) {
   );
 
   useImperativeHandle(ref, () => ({
-    setPage: pageNumber => viewer.current?.setPage(pageNumber),
+    // A native command runs after the events that are already queued.
+    setPage: pageNumber =>
+      queueMicrotask(() => viewer.current?.setPage(pageNumber)),
   }));
 
   // Like the native view, this one reopens the file and returns to `page` when a prop changes.
@@ -24,7 +26,6 @@ export default function PdfView({ ref, ...props }) {
     async function openFile() {
       const { openPdfViewer } = await import('./pdfViewer');
       viewer.current = await openPdfViewer(host.current, {
-        uri: source.uri,
         bytes: await controls.readFile(source.uri),
         platform: state.get().platform,
         page,
@@ -34,6 +35,15 @@ export default function PdfView({ ref, ...props }) {
         emitEvent: (...values) => emitEvent(...values),
         signal: controller.signal,
       });
+      const { pageCount, pageSize, tableContents } = viewer.current;
+      emitEvent(
+        'onLoadComplete',
+        pageCount,
+        source.uri,
+        pageSize,
+        tableContents,
+      );
+      emitEvent('onPageChanged', Math.min(page, pageCount), pageCount);
     }
 
     openFile().catch(error => {

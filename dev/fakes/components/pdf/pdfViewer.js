@@ -103,7 +103,7 @@ function forwardEvents(
 
 /** Shows `options.bytes` inside the `host` element until `options.signal` aborts. */
 export async function openPdfViewer(host, options) {
-  const { uri, bytes, page, platform, emitEvent, signal } = options;
+  const { bytes, page, platform, signal } = options;
   const pdf = await loadPdfDocument(bytes, signal);
   const tableContents = await readTableContents(pdf, platform);
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
@@ -117,13 +117,10 @@ export async function openPdfViewer(host, options) {
   setPage(page);
   forwardEvents(viewer, options);
 
-  emitEvent(
-    'onLoadComplete',
-    pdf.numPages,
-    uri,
-    { width, height },
+  return {
+    setPage,
+    pageCount: pdf.numPages,
+    pageSize: { width, height },
     tableContents,
-  );
-  emitEvent('onPageChanged', viewer.currentPageNumber, pdf.numPages);
-  return { setPage };
+  };
 }
