@@ -16,6 +16,8 @@ const DEFAULT_STATE = {
   calendarResult: 'added',
   isSaveDialogCancelled: false,
   initialUrl: null,
+  pendingPressData: null,
+  requestInterceptor: null,
 
   // What the app has asked the operating system to do.
   isSplashVisible: true,

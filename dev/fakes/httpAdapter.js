@@ -27,11 +27,10 @@ function settleResponse(config, { status, data, headers, request = {} }) {
 }
 
 export function createFakeHttpAdapter({ state }) {
-  let interceptor = null;
-
   function fetchResponse(config) {
-    return interceptor
-      ? interceptor(config, () => sendRequest(config))
+    const { requestInterceptor } = state.get();
+    return requestInterceptor
+      ? requestInterceptor(config, () => sendRequest(config))
       : sendRequest(config);
   }
 
@@ -49,7 +48,7 @@ export function createFakeHttpAdapter({ state }) {
    * `{status, data, headers}`, or null for a network error. A null handler ends interception.
    */
   function interceptRequests(handler) {
-    interceptor = handler;
+    state.update({ requestInterceptor: handler });
   }
 
   return { service: handleRequest, controls: { interceptRequests } };

@@ -13,7 +13,6 @@ function validateNotification({ id, channel, data = {} }) {
 
 export function createFakeNotifications({ state, clock }) {
   const presses = createEventChannel();
-  let pendingPressData = null;
 
   function removeFromList(key, id) {
     state.update({ [key]: state.get()[key].filter(item => item.id !== id) });
@@ -47,7 +46,7 @@ export function createFakeNotifications({ state, clock }) {
     if (presses.hasSubscribers()) {
       presses.emit(notification.data);
     } else {
-      pendingPressData = notification.data;
+      state.update({ pendingPressData: notification.data });
     }
   }
 
@@ -90,9 +89,10 @@ export function createFakeNotifications({ state, clock }) {
       state.update({ displayedNotifications: [], scheduledNotifications: [] });
     },
     onPress(handler) {
+      const { pendingPressData } = state.get();
       if (pendingPressData) {
+        state.update({ pendingPressData: null });
         handler(pendingPressData);
-        pendingPressData = null;
       }
       return presses.subscribe(handler);
     },

@@ -8,6 +8,7 @@ const NATIVE_MODULES = {
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
+    '@sayem314/react-native-keep-awake',
     'react-native-background-fetch',
     'react-native-blob-util',
     'react-native-bootsplash',

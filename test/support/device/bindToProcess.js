@@ -1,6 +1,7 @@
 /**
  * Jest cannot kill the JavaScript of an earlier launch. Once `signal` aborts, that launch's
- * calls to storage and the network never settle, so it stops where a killed process would.
+ * calls to storage, the network and notifications never settle, so it stops where a killed
+ * process would.
  */
 export function bindToProcess(services, signal) {
   const suspendIfTerminated = () => signal.aborted && new Promise(() => {});
@@ -24,12 +25,24 @@ export function bindToProcess(services, signal) {
     );
   }
 
-  const { files, httpAdapter, keychain, sql } = services;
+  function subscribeToPresses(handler) {
+    const unsubscribe = services.notifications.onPress(handler);
+    signal.addEventListener('abort', unsubscribe);
+    return unsubscribe;
+  }
+
+  const { files, httpAdapter, keychain, notifications, pushGateway, sql } =
+    services;
   return {
     ...services,
     files: { ...bindMethods(files), getUri: files.getUri },
     httpAdapter: bindFunction(httpAdapter),
     keychain: bindMethods(keychain),
+    notifications: {
+      ...bindMethods(notifications),
+      onPress: subscribeToPresses,
+    },
+    pushGateway: { ...pushGateway, onOpen: subscribeToPresses },
     sql: bindMethods({
       openDatabase: async name => bindMethods(await sql.openDatabase(name)),
     }),

@@ -38,15 +38,18 @@ it('holds a press until the app subscribes', async () => {
   expect(handleOpen).toHaveBeenCalledWith(NOTIFICATION.data);
 });
 
-it.each(['queue', 'due', 'event'])('emits a %s push on demand', type => {
-  const device = createTestDevice();
-  const handleMessage = jest.fn();
-  device.services.pushGateway.onMessage(handleMessage);
-  device.services.pushGateway.register('access-token');
+it.each(['queue', 'due', 'event'])(
+  'emits a push of type %s on demand',
+  type => {
+    const device = createTestDevice();
+    const handleMessage = jest.fn();
+    device.services.pushGateway.onMessage(handleMessage);
+    device.services.pushGateway.register('access-token');
 
-  device.emitPush({ type, refId: 'row-id' });
+    device.emitPush({ type, refId: 'row-id' });
 
-  expect(handleMessage).toHaveBeenCalledWith(
-    expect.objectContaining({ type, refId: 'row-id' }),
-  );
-});
+    expect(handleMessage).toHaveBeenCalledWith(
+      expect.objectContaining({ type, refId: 'row-id' }),
+    );
+  },
+);
