@@ -9,7 +9,6 @@ import HomeScreen from './containers/Home/HomeScreen';
 import ProfileScreen from './containers/Profile/ProfileScreen';
 import ShelfScreen from './containers/Shelf/ShelfScreen';
 import { useBackgroundError } from './store/backgroundErrors';
-import { useExternalNavigation } from './useExternalNavigation';
 
 const Tab = createBottomTabNavigator();
 
@@ -33,7 +32,6 @@ function renderTabBar({ state, navigation }) {
 function MainTabs() {
   const { showError } = useToast();
   useBackgroundError(showError);
-  useExternalNavigation();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
@@ -15,6 +16,7 @@ import EventDetailScreen from './containers/Events/EventDetailScreen';
 import InboxScreen from './containers/Home/InboxScreen';
 import profileScreens from './containers/Profile/screens';
 import ReaderScreen from './containers/Reader/ReaderScreen';
+import ExternalNavigation from './ExternalNavigation';
 import MainTabs from './MainTabs';
 import { useServices } from './ServicesContext';
 import { useIsOffline } from './store/connection';
@@ -44,10 +46,42 @@ function renderScreens(screens) {
   ));
 }
 
-function RootNavigator() {
+// An expired session keeps its user, so downloaded books stay readable.
+function SessionNavigator({ status, user }) {
   const { splash } = useServices();
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    splash.hide();
+  }
+
+  return (
+    <NavigationContainer theme={theme} onReady={handleReady}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}>
+        {renderScreens(user ? ACCOUNT_SCREENS : SIGNED_OUT_SCREENS)}
+        {user && (
+          <Stack.Screen
+            name="Reader"
+            component={ReaderScreen}
+            options={READER_OPTIONS}
+          />
+        )}
+        {user?.role === 'librarian' && renderScreens(adminScreens)}
+        {status !== 'signedIn' && renderScreens(SIGN_IN_SCREENS)}
+      </Stack.Navigator>
+      {user && isReady && <ExternalNavigation />}
+    </NavigationContainer>
+  );
+}
+
+function RootNavigator() {
   const isOffline = useIsOffline();
   const { status, user } = useSession();
   const { retryStartup } = useAuthActions();
@@ -59,31 +93,10 @@ function RootNavigator() {
     return <CrashScreen onRetry={retryStartup} />;
   }
 
-  // An expired session keeps its user, so downloaded books stay readable.
   // The key discards every screen when the account changes.
   return (
     <OfflineContext value={isOffline}>
-      <NavigationContainer
-        key={user?.id}
-        theme={theme}
-        onReady={() => splash.hide()}>
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? 'fade' : 'default',
-          }}>
-          {renderScreens(user ? ACCOUNT_SCREENS : SIGNED_OUT_SCREENS)}
-          {user && (
-            <Stack.Screen
-              name="Reader"
-              component={ReaderScreen}
-              options={READER_OPTIONS}
-            />
-          )}
-          {user?.role === 'librarian' && renderScreens(adminScreens)}
-          {status !== 'signedIn' && renderScreens(SIGN_IN_SCREENS)}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <SessionNavigator key={user?.id} status={status} user={user} />
     </OfflineContext>
   );
 }

@@ -6,7 +6,7 @@ import { useNotificationPress } from './store/inbox';
 import { getLinkRoute, getNotificationRoute } from './utils/routes';
 
 /** Opens the screen of a pressed notification or a civicshelf:// link. */
-export function useExternalNavigation() {
+function ExternalNavigation() {
   const navigation = useNavigation();
   const { links } = useServices();
 
@@ -25,4 +25,8 @@ export function useExternalNavigation() {
     links.getInitialUrl().then(openLink);
     return links.onUrl(openLink);
   }, [links, navigation]);
+
+  return null;
 }
+
+export default ExternalNavigation;
