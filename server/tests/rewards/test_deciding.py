@@ -1,12 +1,13 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from civic_shelf.models import Role
 from tests.support.rewards import create_point_entry, create_user_with_points, post_redemption
+from tests.support.servers import map_concurrently
 
 
 @pytest.fixture
@@ -60,13 +61,11 @@ def test_decision_is_final(librarian_client, redemption_id, first_state):
 
 
 def test_concurrent_rejections_refund_once(factory, librarian_client, reader, redemption_id):
-    with ThreadPoolExecutor(10) as executor:
-        futures = [
-            executor.submit(patch_state, librarian_client, redemption_id, "rejected")
-            for _ in range(10)
-        ]
+    responses = map_concurrently(
+        partial(patch_state, librarian_client, redemption_id), ["rejected"] * 10
+    )
 
-    assert Counter(future.result().status_code for future in futures) == {200: 1, 409: 9}
+    assert Counter(response.status_code for response in responses) == {200: 1, 409: 9}
     assert factory.reload_row(reader).points_balance == 60
 
 

@@ -1,12 +1,12 @@
 import re
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
 from civic_shelf.models import Redemption
 from tests.support.rewards import create_reward, create_user_with_points, post_redemption
+from tests.support.servers import map_concurrently
 
 
 def test_redeeming_deducts_points_and_stock(factory, reader, reader_client, reward):
@@ -70,8 +70,7 @@ def test_50_concurrent_redemptions_of_a_stock_of_1_create_one(factory, create_cl
     reward = create_reward(factory, stock=1)
     clients = [create_client(create_user_with_points(factory, 50)) for _ in range(50)]
 
-    with ThreadPoolExecutor(len(clients)) as executor:
-        responses = list(executor.map(lambda client: post_redemption(client, reward), clients))
+    responses = map_concurrently(lambda client: post_redemption(client, reward), clients)
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 49}
     assert len(factory.list_rows(Redemption)) == 1
@@ -80,8 +79,7 @@ def test_50_concurrent_redemptions_of_a_stock_of_1_create_one(factory, create_cl
 def test_concurrent_redemptions_cannot_overdraw_a_balance(factory, reader, reader_client):
     rewards = [create_reward(factory, cost=50) for _ in range(10)]
 
-    with ThreadPoolExecutor(len(rewards)) as executor:
-        responses = list(executor.map(lambda row: post_redemption(reader_client, row), rewards))
+    responses = map_concurrently(lambda row: post_redemption(reader_client, row), rewards)
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 9}
     assert factory.reload_row(reader).points_balance == 10
@@ -90,8 +88,7 @@ def test_concurrent_redemptions_cannot_overdraw_a_balance(factory, reader, reade
 def test_concurrent_repeats_of_one_request_charge_once(factory, reader, reader_client):
     reward, ids = create_reward(factory, cost=5), [uuid4()] * 10
 
-    with ThreadPoolExecutor(len(ids)) as executor:
-        responses = list(executor.map(lambda id_: post_redemption(reader_client, reward, id_), ids))
+    responses = map_concurrently(lambda id_: post_redemption(reader_client, reward, id_), ids)
 
     assert {response.status_code for response in responses} == {201}
     assert factory.reload_row(reader).points_balance == 55
