@@ -48,13 +48,19 @@ export function useReadingSession({
     }
   }
 
+  function startListening() {
+    setIsTextView(true);
+    setIsListening(true);
+  }
+
   return {
     title,
     book,
     channel,
     publication,
     getResumeTarget,
-    positionBeforePassage: passage ? storedPosition : null,
+    storedPosition,
+    isOpenedAtPassage: Boolean(passage),
     settings,
     updateSettings,
     isPdf,
@@ -65,7 +71,8 @@ export function useReadingSession({
     zoom,
     setZoom,
     isListening,
-    setIsListening,
+    startListening,
+    stopListening: () => setIsListening(false),
     speechRate,
     setSpeechRate,
     isScreenReaderEnabled,

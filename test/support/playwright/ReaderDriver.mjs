@@ -38,9 +38,9 @@ export class ReaderDriver {
     return this.page.getByRole('radio', { name, exact: true }).click();
   }
 
-  /** Opens a title from Book Detail. `actionLabel` is "Read" or "Borrow". */
+  /** Opens one of Home's new arrivals. `actionLabel` is "Read" or "Borrow". */
   async openBook(title, actionLabel = 'Read') {
-    await this.device.openDeepLink(`civicshelf://books/${title.id}`);
+    await this.pressButton(`${title.title}, ${title.author}`);
     await this.pressButton(actionLabel);
     await expect(this.slider).toBeAttached();
   }

@@ -1,45 +1,12 @@
-import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import { SPACING } from '../../../theme';
 import { formatPercent } from '../../../utils/format';
-import { useReader } from '../ReaderContext';
-import { useViewerEvent } from '../viewer/viewerHooks';
 
-/** Undoes jumps one at a time, latest first. */
-function JumpBackButton() {
+function JumpBackButton({ origin, onPress, style }) {
   const { t } = useTranslation('reader');
-  const { channel, positionBeforePassage } = useReader();
-  const [history, setHistory] = useState(
-    positionBeforePassage ? [positionBeforePassage] : [],
-  );
-  const lastPositionRef = useRef(channel.getPosition());
-  const isGoingBackRef = useRef(false);
-
-  useViewerEvent(channel, 'positionChanged', ({ reason, position }) => {
-    const origin = lastPositionRef.current;
-    lastPositionRef.current = position;
-    if (reason !== 'jump') {
-      return;
-    }
-    if (!isGoingBackRef.current && origin.locator !== position.locator) {
-      setHistory(positions => [...positions, origin]);
-    }
-    isGoingBackRef.current = false;
-  });
-
-  if (history.length === 0) {
-    return null;
-  }
-  const { locator, progress, pageLabel } = history.at(-1);
-
-  function goBack() {
-    isGoingBackRef.current = true;
-    setHistory(history.slice(0, -1));
-    channel.sendCommand('goTo', { target: { locator, progress } });
-  }
+  const { pageLabel, progress } = origin;
 
   return (
     <Button
@@ -50,14 +17,14 @@ function JumpBackButton() {
           ? t('jump.backToPage', { page: pageLabel })
           : t('jump.backToPercent', { percent: formatPercent(progress) })
       }
-      onPress={goBack}
-      style={styles.button}
+      onPress={onPress}
+      style={[styles.button, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', marginVertical: SPACING.sm },
+  button: { alignSelf: 'center' },
 });
 
 export default JumpBackButton;

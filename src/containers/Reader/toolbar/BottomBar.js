@@ -9,7 +9,7 @@ import ChapterButtons from './ChapterButtons';
 import ProgressDisplay from './ProgressDisplay';
 import ToolbarButton from './ToolbarButton';
 
-function BottomBar({ onOpenSheet, onTurnPage, onListen }) {
+function BottomBar({ onOpenSheet, onTurnPage }) {
   const { t } = useTranslation('reader');
   const isLargeText = useLargeText();
   const reader = useReader();
@@ -54,7 +54,7 @@ function BottomBar({ onOpenSheet, onTurnPage, onListen }) {
           <ToolbarButton
             icon="headphones"
             label={t('toolbar.listen')}
-            onPress={onListen}
+            onPress={reader.startListening}
             style={buttonStyle}
           />
         )}
@@ -64,7 +64,11 @@ function BottomBar({ onOpenSheet, onTurnPage, onListen }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
   wrappedButton: { flexBasis: '33%' },
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../theme';
+import { RADIUS } from '../../../theme';
 
 // The toolbar shares the screen with the page, so its text grows less.
 export const MAX_TOOLBAR_FONT_SCALE = 1.5;
@@ -24,8 +24,7 @@ function ToolbarButton({ icon, label, onPress, style }) {
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    minWidth: MIN_TARGET_SIZE + SPACING.md,
+    minWidth: '19%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,

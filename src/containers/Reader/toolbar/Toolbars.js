@@ -1,17 +1,18 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '../../../theme';
 import ListenBar from '../listen/ListenBar';
 import JumpBackButton from '../navigation/JumpBackButton';
+import { useJumpHistory } from '../navigation/useJumpHistory';
 import { useReader } from '../ReaderContext';
-import { useViewerEvent } from '../viewer/viewerHooks';
 import BottomBar from './BottomBar';
 import ToolbarFrame from './ToolbarFrame';
 import TopBar from './TopBar';
+import { useToolbarState } from './useToolbarState';
 
 // With the page's own 24 pt margin, this keeps the first line below the top bar.
-const PAGE_TOP_OFFSET = 24;
+const TOP_MARGIN = 24;
 
 /**
  * Lays out the toolbars around `children`, the viewer. They overlay the page,
@@ -20,84 +21,69 @@ const PAGE_TOP_OFFSET = 24;
  */
 function Toolbars({ onOpenSheet, children }) {
   const insets = useSafeAreaInsets();
-  const {
-    channel,
-    publication,
-    isScreenReaderEnabled,
-    isListening,
-    setIsListening,
-    setIsTextView,
-  } = useReader();
-  const [isShown, setIsShown] = useState(true);
-  const isPinnedRef = useRef(false);
-  const isVisible = isShown || isScreenReaderEnabled;
+  const reader = useReader();
+  const { channel, publication, isScreenReaderEnabled, isListening } = reader;
+  const { state, expandToolbars, pinToolbars } = useToolbarState();
+  const { origin, goBack } = useJumpHistory();
+  const showsOnlyBack = state === 'compact' && Boolean(origin);
   const isBottomDocked = isScreenReaderEnabled || isListening;
 
-  useViewerEvent(channel, 'centerTapped', () => {
-    isPinnedRef.current = false;
-    setIsShown(!isShown);
-  });
-  useViewerEvent(channel, 'selectionChanged', ({ selection }) => {
-    if (selection) {
-      setIsShown(false);
-    }
-  });
-  useViewerEvent(channel, 'positionChanged', ({ reason }) => {
-    if (reason === 'jump') {
-      setIsShown(true);
-    } else if (reason === 'turn' && isShown && !isPinnedRef.current) {
-      setIsShown(false);
-    }
-  });
-
   function turnPage(direction) {
-    // The page buttons must not hide their own toolbar.
-    isPinnedRef.current = true;
+    pinToolbars();
     channel.sendCommand('turnPage', { direction });
   }
 
-  function startListening() {
-    setIsTextView(true);
-    setIsListening(true);
-  }
-
   function stopListening() {
-    setIsListening(false);
-    setIsShown(true);
+    reader.stopListening();
+    expandToolbars();
   }
 
   return (
     <>
       <ToolbarFrame
         edge="top"
-        isVisible={isVisible}
+        isVisible={state !== 'hidden' && !showsOnlyBack}
         isDocked={isScreenReaderEnabled}>
         <TopBar onOpenSheet={onOpenSheet} />
       </ToolbarFrame>
+      {showsOnlyBack && (
+        <JumpBackButton
+          origin={origin}
+          onPress={goBack}
+          style={[styles.topBackButton, { top: insets.top }]}
+        />
+      )}
+      {!isScreenReaderEnabled && (
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={expandToolbars}
+          style={{ height: insets.top + TOP_MARGIN }}
+        />
+      )}
       <View
         style={[
           styles.viewer,
           { marginLeft: insets.left, marginRight: insets.right },
-          !isScreenReaderEnabled && { marginTop: insets.top + PAGE_TOP_OFFSET },
           !isBottomDocked && { marginBottom: insets.bottom },
         ]}>
         {children}
       </View>
-      {publication && (
+      {isListening && <ListenBar onClose={stopListening} />}
+      {publication && !isListening && (
         <ToolbarFrame
           edge="bottom"
-          isVisible={isVisible || isListening}
-          isDocked={isBottomDocked}>
-          <JumpBackButton />
-          {isListening ? (
-            <ListenBar onClose={stopListening} />
-          ) : (
-            <BottomBar
-              onOpenSheet={onOpenSheet}
-              onTurnPage={turnPage}
-              onListen={startListening}
+          isVisible={state === 'expanded'}
+          isDocked={isScreenReaderEnabled}>
+          {origin && (
+            <JumpBackButton
+              origin={origin}
+              onPress={goBack}
+              style={styles.bottomBackButton}
             />
           )}
+          <BottomBar onOpenSheet={onOpenSheet} onTurnPage={turnPage} />
         </ToolbarFrame>
       )}
     </>
@@ -106,6 +92,8 @@ function Toolbars({ onOpenSheet, children }) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1 },
+  topBackButton: { position: 'absolute', zIndex: 1 },
+  bottomBackButton: { marginBottom: SPACING.sm },
 });
 
 export default Toolbars;

@@ -27,7 +27,11 @@ function BookViewer() {
   // The text view needs the outline, which only the PDF view can read.
   if (isPdf && (!isTextView || pdfDocument === null)) {
     return (
-      <PdfViewer key={`${settings.mode}-${zoom}`} onLoad={setPdfDocument} />
+      <PdfViewer
+        key={`${settings.mode}-${zoom}`}
+        knownPageCount={pdfDocument?.pageCount ?? 1}
+        onLoad={setPdfDocument}
+      />
     );
   }
 

@@ -1,11 +1,11 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useServices } from '../../../ServicesContext';
 import { useReader } from '../ReaderContext';
 import OpeningIndicator from '../status/OpeningIndicator';
-import { flattenOutline } from './pdfDocument';
+import { flattenOutline, resolveOpeningPage } from './pdfDocument';
 import { usePdfBookmarks } from './usePdfBookmarks';
 import { usePdfNavigation } from './usePdfNavigation';
 
@@ -17,10 +17,13 @@ const FIT_PAGE = 2;
  * Shows the pages of a PDF. The native view reopens the file whenever a prop
  * changes, so its props are constant and the parent remounts it by `key`.
  */
-function PdfViewer({ onLoad }) {
+function PdfViewer({ knownPageCount, onLoad }) {
   const { colors } = useTheme();
   const { PdfView, platform } = useServices();
-  const { book, channel, settings, zoom } = useReader();
+  const { book, channel, settings, zoom, getResumeTarget } = useReader();
+  const [initialPage] = useState(() =>
+    resolveOpeningPage(getResumeTarget(), knownPageCount),
+  );
   const pdfViewRef = useRef(null);
   const widthRef = useRef(0);
   const { openDocument, restorePage, handlePageChanged } =
@@ -70,6 +73,7 @@ function PdfViewer({ onLoad }) {
       <PdfView
         ref={pdfViewRef}
         source={{ uri: book.pdfUri }}
+        page={initialPage}
         horizontal={isPaged}
         enablePaging={isPaged}
         fitPolicy={isPaged ? FIT_PAGE : FIT_WIDTH}

@@ -38,6 +38,10 @@ export function resolveTargetPage(target, pageCount) {
   return Math.max(Math.round(target.progress * pageCount), 1);
 }
 
+export function resolveOpeningPage(target, pageCount) {
+  return resolveTargetPage(target ?? {}, pageCount) ?? 1;
+}
+
 /** Returns the nearest page in `direction` that starts an outline entry. */
 export function findChapterPage({ outline }, pageNumber, direction) {
   const startPages = outline
@@ -48,6 +52,16 @@ export function findChapterPage({ outline }, pageNumber, direction) {
       ? startPages.find(candidate => candidate > pageNumber)
       : startPages.findLast(candidate => candidate < pageNumber);
   return startPage ?? null;
+}
+
+/** Prefers the first entry that starts on the page to the last one before it. */
+function findChapterIndex(pdfDocument, pageNumber) {
+  const startPages = pdfDocument.outline.map(entry => entry.pageNumber);
+  return startPages.includes(pageNumber)
+    ? startPages.indexOf(pageNumber)
+    : startPages.lastIndexOf(
+        findChapterPage(pdfDocument, pageNumber, 'previous'),
+      );
 }
 
 /** Returns the fields of the `bookOpened` event. */
@@ -70,10 +84,7 @@ export function buildPublication({ pageCount, outline }) {
 /** Returns the `position` of the `positionChanged` event. */
 export function buildPosition(pdfDocument, pageNumber) {
   const { pageCount, outline } = pdfDocument;
-  const chapterPage = findChapterPage(pdfDocument, pageNumber + 1, 'previous');
-  const chapterIndex = outline.findLastIndex(
-    entry => entry.pageNumber === chapterPage,
-  );
+  const chapterIndex = findChapterIndex(pdfDocument, pageNumber);
   return {
     locator: String(pageNumber),
     progress: pageNumber / pageCount,

@@ -7,6 +7,7 @@ import {
   buildPublication,
   findChapterPage,
   isPageInRange,
+  resolveOpeningPage,
   resolveTargetPage,
 } from './pdfDocument';
 import { useViewerEvent } from './viewerHooks';
@@ -71,9 +72,11 @@ export function usePdfNavigation(pdfViewRef) {
 
   function openDocument(pdfDocument) {
     documentRef.current = pdfDocument;
-    const target = getResumeTarget() ?? {};
     channel.emitEvent('bookOpened', buildPublication(pdfDocument));
-    showPage(resolveTargetPage(target, pdfDocument.pageCount) ?? 1, 'open');
+    showPage(
+      resolveOpeningPage(getResumeTarget(), pdfDocument.pageCount),
+      'open',
+    );
   }
 
   function handlePageChanged(pageNumber) {
