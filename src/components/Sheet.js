@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
@@ -45,12 +46,29 @@ function SheetHandle() {
 /**
  * A bottom sheet that is open while it is mounted. It fits and scrolls its
  * children; with `isTall` it has a fixed height and they bring their own list.
+ * `onOpen` is called once, when the opening animation has ended.
  */
-function Sheet({ title, actions, isTall, isBackdropClear, onClose, children }) {
+function Sheet({
+  title,
+  actions,
+  isTall,
+  isBackdropClear,
+  onOpen,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const contentPadding = useContentPadding();
+  const hasOpenedRef = useRef(false);
+
+  function handleIndexChange(index) {
+    if (index >= 0 && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpen?.();
+    }
+  }
 
   const header = (
     <View style={styles.header}>
@@ -73,6 +91,7 @@ function Sheet({ title, actions, isTall, isBackdropClear, onClose, children }) {
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={handleIndexChange}
         onClose={onClose}
         style={{
           marginHorizontal: Math.max((width - MAX_CONTENT_WIDTH) / 2, 0),
