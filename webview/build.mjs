@@ -83,7 +83,7 @@ const html = `<!DOCTYPE html>
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${createContentSecurityPolicy(scripts)}">
-<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
+<meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${await readFile(new URL('page.css', import.meta.url), 'utf8')}</style>
 </head>
 <body>

@@ -10,3 +10,8 @@ body {
   -webkit-user-select: none;
   user-select: none;
 }
+
+/* Pages slide up to the screen's edges. Chromium drops taps just outside a narrower container. */
+foliate-paginator::part(container) {
+  grid-column: 1 / -1;
+}

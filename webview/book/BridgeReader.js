@@ -1,15 +1,18 @@
 import { Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
-import QuickLRU from 'quick-lru';
 
 import { decodeBase64 } from '../base64';
 import { sendRequest } from '../bridge';
+import { cacheResults } from './cache';
 
 const BLOCK_SIZE = 64 * 1024;
 const CACHED_BLOCK_COUNT = 16;
 
 /** Gives zip.js the book's bytes. Whole blocks are requested, so that its many small reads share a message. */
 export class BridgeReader extends Reader {
-  #blocks = new QuickLRU({ maxSize: CACHED_BLOCK_COUNT });
+  #getBlock = cacheResults(
+    offset => this.#requestBlock(offset),
+    CACHED_BLOCK_COUNT,
+  );
 
   constructor(size) {
     super();
@@ -38,13 +41,6 @@ export class BridgeReader extends Reader {
       }),
     );
     return bytes;
-  }
-
-  #getBlock(offset) {
-    if (!this.#blocks.has(offset)) {
-      this.#blocks.set(offset, this.#requestBlock(offset));
-    }
-    return this.#blocks.get(offset);
   }
 
   async #requestBlock(offset) {

@@ -1,8 +1,8 @@
 import { sha1 } from '@noble/hashes/legacy.js';
 import { EPUB } from 'foliate-js/epub.js';
-import QuickLRU from 'quick-lru';
 
 import { normalizePath, openArchive } from './archive';
+import { cacheResults } from './cache';
 import { createCfiLocators } from './cfiLocators';
 import { createEpubProgress } from './epubProgress';
 import { getLanguageDirection, parseLanguage } from './language';
@@ -17,6 +17,8 @@ import { sanitizeChapter } from './sanitizeChapter';
 
 const RASTER_IMAGE_TYPE = /^image\/(?!svg)/;
 const CACHED_DOCUMENT_COUNT = 2;
+// Books label a print page "3", "Page 3" or "[Pg 3]".
+const PAGE_LABEL_DECORATION = /[[\]{}]|\b(page|pg|p)\b\.?/gi;
 
 /** Declares every spine item as XHTML, so that foliate-js reads it through `loadText` and none skips the sanitiser. */
 function prepareSections(epub) {
@@ -65,7 +67,6 @@ function createBook(epub, archive) {
   );
   const isFixedLayout = epub.rendition.layout === 'pre-paginated';
   const language = parseLanguage([epub.metadata.language].flat()[0]);
-  const documents = new QuickLRU({ maxSize: CACHED_DOCUMENT_COUNT });
 
   return {
     sections,
@@ -77,21 +78,19 @@ function createBook(epub, archive) {
     rendition: epub.rendition,
     transformTarget: epub.transformTarget,
     toc: epub.toc ?? [],
-    pageList: epub.pageList ?? [],
+    pageList: (epub.pageList ?? []).map(page => ({
+      ...page,
+      label: page.label?.replace(PAGE_LABEL_DECORATION, ''),
+    })),
     ...createCfiLocators(sections),
     ...createEpubProgress(sections, isFixedLayout),
     findSectionIndex: path => sectionIndexes.get(normalizePath(path)) ?? null,
     loadMedia: path =>
       archive.loadBlob(path, epub.resources.getItemByHref(path)?.mediaType),
-    loadDocument(index) {
-      if (!documents.has(index)) {
-        documents.set(
-          index,
-          readChapter(archive, sections[index], isFixedLayout),
-        );
-      }
-      return documents.get(index);
-    },
+    loadDocument: cacheResults(
+      index => readChapter(archive, sections[index], isFixedLayout),
+      CACHED_DOCUMENT_COUNT,
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
 import { sendRequest } from '../bridge';
 import { getStartElement, selectContents } from '../text/ranges';
+import { cacheResults } from './cache';
 import { getLanguageDirection, parseLanguage } from './language';
 import {
   appendElement,
@@ -9,6 +10,7 @@ import {
 import stylesheet from './textBook.css';
 
 const PAGES_PER_SECTION = 10;
+const CACHED_SECTION_COUNT = 2;
 const INVALID_XML_CHARACTERS = /(?![\t\r\n])[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
 const getSectionIndex = pageNumber =>
@@ -58,14 +60,14 @@ export function createTextBook({ pageCount, language, outline }, labels) {
   const hasPage = pageNumber =>
     Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
 
-  function loadDocument(index) {
+  const loadDocument = cacheResults(index => {
     const lastPageNumber = Math.min((index + 1) * PAGES_PER_SECTION, pageCount);
     return loadPages(
       index * PAGES_PER_SECTION + 1,
       lastPageNumber,
       labels.page,
     );
-  }
+  }, CACHED_SECTION_COUNT);
 
   function createEntry({ label, pageNumber, depth }) {
     const href = `${getSectionIndex(pageNumber)}#${pageNumber}`;

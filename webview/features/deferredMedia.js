@@ -1,20 +1,17 @@
 import { DEFERRED_PATH_ATTRIBUTE } from '../book/largeMedia';
 import { sendFailure } from '../bridge';
 
-const getDisplayedElement = element =>
-  element.closest('audio, video') ?? element;
-
-/** Whether the element is on the visible page or within half a screen of it. */
-function isNearViewport(element) {
+function isNearViewport(element, screenCount) {
   const frame =
     element.ownerDocument.defaultView.frameElement.getBoundingClientRect();
   const { innerWidth, innerHeight } = window;
-  return [...getDisplayedElement(element).getClientRects()].some(
+  const displayedElement = element.closest('audio, video') ?? element;
+  return [...displayedElement.getClientRects()].some(
     rect =>
-      frame.left + rect.right > -0.5 * innerWidth &&
-      frame.left + rect.left < 1.5 * innerWidth &&
-      frame.top + rect.bottom > -0.5 * innerHeight &&
-      frame.top + rect.top < 1.5 * innerHeight,
+      frame.left + rect.right - 1 > -screenCount * innerWidth &&
+      frame.left + rect.left + 1 < (1 + screenCount) * innerWidth &&
+      frame.top + rect.bottom > -screenCount * innerHeight &&
+      frame.top + rect.top < (1 + screenCount) * innerHeight,
   );
 }
 
@@ -40,11 +37,16 @@ export function enableDeferredMedia({ book, view }) {
   view.events.on('load', () =>
     objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url)),
   );
-  view.events.on('relocate', () => {
+  view.events.on('relocate', reason => {
+    // The adjacent screens are loaded only once the reader is turning pages.
+    const screenCount = reason === 'turn' ? 1 : 0;
     for (const element of view.location.doc.querySelectorAll(
       `[${DEFERRED_PATH_ATTRIBUTE}]`,
     )) {
-      if (!requestedElements.has(element) && isNearViewport(element)) {
+      if (
+        !requestedElements.has(element) &&
+        isNearViewport(element, screenCount)
+      ) {
         loadElement(element).catch(sendFailure);
       }
     }

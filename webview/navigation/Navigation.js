@@ -65,7 +65,8 @@ export class Navigation {
     if (target.href) {
       return resolveHref(this.#book, target.href);
     }
-    if (target.pageLabel) {
+    // A search result has a pageLabel too, but its locator is more precise.
+    if (target.pageLabel && !target.locator) {
       return this.#pages.findEntryByLabel(target.pageLabel);
     }
     const destination = target.locator

@@ -11,9 +11,6 @@ export class FixedLayout {
 
   constructor(book) {
     this.#book = book;
-    // The text size cannot change, so pinching zooms the page.
-    document.querySelector('meta[name="viewport"]').content =
-      'width=device-width, initial-scale=1, maximum-scale=5';
   }
 
   prepareDocument(doc, index) {

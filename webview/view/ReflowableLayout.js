@@ -11,6 +11,11 @@ import { markWideContent } from './wideContent';
 const PAGE_MARGIN = 24;
 const MAX_LINE_WIDTH = 720;
 const SCROLL_TOLERANCE = 2;
+// The side margin is the whole gap in scroll mode and half of it in paged mode.
+const MODE_ATTRIBUTES = {
+  paged: { flow: 'paginated', gap: '12%' },
+  scroll: { flow: 'scrolled', gap: '6.4%' },
+};
 
 /** What BookView needs to know about foliate's renderer of reflowable books. */
 export class ReflowableLayout {
@@ -46,11 +51,9 @@ export class ReflowableLayout {
 
   applySettings({ mode, isMotionReduced }) {
     this.renderer.toggleAttribute('animated', !isMotionReduced);
-    // Setting `flow` lays the chapter out again, even when the value is unchanged.
-    this.renderer.setAttribute(
-      'flow',
-      mode === 'scroll' ? 'scrolled' : 'paginated',
-    );
+    // Setting these lays the chapter out again, even when the values are unchanged.
+    this.renderer.setAttribute('flow', MODE_ATTRIBUTES[mode].flow);
+    this.renderer.setAttribute('gap', MODE_ATTRIBUTES[mode].gap);
     this.#fitWideContent();
   }
 

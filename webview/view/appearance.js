@@ -46,6 +46,7 @@ export function applyChapterAppearance(
     '--reader-page-height': mode === 'paged' ? '100vh' : 'none',
     '--reader-link': colors.link,
     '--reader-image-background': isDark ? colors.text : 'none',
+    '--reader-image-filter': isDark ? 'invert(0.87)' : 'none',
     '--reader-image-text': isDark ? colors.background : colors.text,
   });
 }

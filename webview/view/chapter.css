@@ -23,6 +23,7 @@ body {
 
 body * {
   background: none !important;
+  columns: auto !important;
 }
 
 font {
@@ -95,6 +96,22 @@ body svg:not(:has(image)) {
   background: var(--reader-image-background) !important;
   color: var(--reader-image-text);
   filter: none !important;
+}
+
+/* Standard Ebooks labels such images, and they look better inverted. */
+body img[epub|type~='se:image.color-depth.black-on-transparent'] {
+  background: none !important;
+  filter: var(--reader-image-filter) !important;
+}
+
+/* The padding enlarges the touch target and the margin keeps the layout. */
+a[epub|type~='noteref'],
+a[role~='doc-noteref'] {
+  position: relative;
+  margin: 0 -12px !important;
+  padding: 12px 14px !important;
+  line-height: 0;
+  text-decoration: none;
 }
 
 /* Until it is loaded an image has no size, and all of them would fit on one page. */

@@ -49,8 +49,18 @@ function adaptDeclarations(style) {
   }
 }
 
+/** A chapter's frame is as wide as all its pages together, so media queries are evaluated against the screen. */
+function resolveMediaQuery({ media }) {
+  if (media?.mediaText) {
+    media.mediaText = window.matchMedia(media.mediaText).matches
+      ? 'all'
+      : 'not all';
+  }
+}
+
 function adaptRules(rules) {
   for (const rule of rules) {
+    resolveMediaQuery(rule);
     if (rule.selectorText && rule.style) {
       adaptDeclarations(rule.style);
     }
@@ -62,6 +72,7 @@ function adaptRules(rules) {
 }
 
 function adaptStylesheet(stylesheet) {
+  resolveMediaQuery(stylesheet);
   // Reading the rules of a blocked remote stylesheet throws.
   if (!stylesheet.href || stylesheet.href.startsWith('blob:')) {
     adaptRules(stylesheet.cssRules);

@@ -1,4 +1,4 @@
-import { readMarks, readVisibleText } from './pageQueries.mjs';
+import { readMarks, readVisibleText, selectElements } from './pageQueries.mjs';
 import { ReaderHost } from './ReaderHost.mjs';
 import { READER_PAGE_URL, readReaderPage } from './readerPage.mjs';
 
@@ -29,7 +29,7 @@ export class ChromiumReader extends ReaderHost {
     this.page = page;
   }
 
-  async loadPage() {
+  async connectBridge() {
     const { page } = this;
     page.on('pageerror', error => this.pageErrors.push(error.stack));
     await page.route(/^http/, route => {
@@ -47,14 +47,14 @@ export class ChromiumReader extends ReaderHost {
     await page.addInitScript(() => {
       window.ReactNativeWebView = { postMessage: window.postToApp };
     });
-    await this.reloadPage();
   }
 
   /** Mounts a new page, as the app does for each opening of a book. */
-  async reloadPage() {
-    await this.captureMessage({ type: 'ready' }, () =>
-      this.page.goto(READER_PAGE_URL),
-    );
+  async loadPage() {
+    await this.page.goto('about:blank');
+    this.messages = [];
+    this.readError = null;
+    await this.captureMessage({}, () => this.page.goto(READER_PAGE_URL));
   }
 
   get chapterFrames() {
@@ -112,16 +112,12 @@ export class ChromiumReader extends ReaderHost {
     await session.detach();
   }
 
-  /** Selects from the start of one element to the end of another. */
-  selectText(firstSelector, lastSelector = firstSelector) {
-    return this.frame.evaluate(
-      selectors => {
-        const [first, last] = selectors.map(selector =>
-          document.querySelector(selector),
-        );
-        getSelection().setBaseAndExtent(first, 0, last, last.childNodes.length);
-      },
-      [firstSelector, lastSelector],
+  /** Selects from the start of one element to the end of another, and resolves with the reported selection. */
+  async selectText(firstSelector, lastSelector = firstSelector) {
+    const { selection } = await this.captureMessage(
+      { type: 'selectionChanged' },
+      () => this.frame.evaluate(selectElements, [firstSelector, lastSelector]),
     );
+    return selection;
   }
 }

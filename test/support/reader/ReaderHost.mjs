@@ -31,6 +31,13 @@ export class ReaderHost {
     return this.messages.filter(message => message.type === type);
   }
 
+  /** Returns the position reports that the app would save. */
+  listMoves() {
+    return this.listMessages('positionChanged').filter(
+      ({ reason }) => reason === 'turn' || reason === 'jump',
+    );
+  }
+
   sendCommand(type, fields) {
     return this.#postToPage(JSON.stringify({ type, ...fields }));
   }
@@ -53,6 +60,10 @@ export class ReaderHost {
     }
   }
 
+  waitForNextMessage(signal) {
+    return once(this.#events, 'message', { signal });
+  }
+
   /** Resolves with the first message from `fromIndex` on that has all of `expectedFields`. */
   async waitForMessage(expectedFields, fromIndex = 0) {
     const isExpected = message =>
@@ -61,9 +72,10 @@ export class ReaderHost {
       );
     const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MILLISECONDS);
     while (!this.messages.slice(fromIndex).some(isExpected)) {
-      await once(this.#events, 'message', { signal }).catch(() => {
+      await this.waitForNextMessage(signal).catch(cause => {
         throw new Error(
           `No message matched ${JSON.stringify(expectedFields)}; last=${JSON.stringify(this.messages.at(-1))}`,
+          { cause },
         );
       });
     }
@@ -129,6 +141,15 @@ export class ReaderHost {
     return this.capturePosition('jump', () =>
       this.sendCommand('turnChapter', { direction }),
     );
+  }
+
+  /** Resolves with the ids of the visible bookmarks. */
+  async setBookmarks(bookmarks) {
+    const { bookmarkIds } = await this.captureMessage(
+      { type: 'visibleBookmarksChanged' },
+      () => this.sendCommand('setBookmarks', { bookmarks }),
+    );
+    return bookmarkIds;
   }
 
   async selectSentence(direction) {

@@ -4,9 +4,20 @@ import { ChromiumReader, PHONE_OPTIONS } from './ChromiumReader.mjs';
 
 /** Adds the fixture `reader`. An uncaught error or a network request in the page fails the test. */
 export const test = baseTest.extend({
-  ...PHONE_OPTIONS,
-  async reader({ page }, provideFixture) {
-    const reader = new ChromiumReader(page);
+  // A new browser context costs more than most of these tests, and the page stores nothing.
+  sharedReader: [
+    async ({ browser }, provideFixture) => {
+      const context = await browser.newContext(PHONE_OPTIONS);
+      const reader = new ChromiumReader(await context.newPage());
+      await reader.connectBridge();
+      await provideFixture(reader);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async reader({ sharedReader: reader }, provideFixture) {
+    await reader.page.setViewportSize(PHONE_OPTIONS.viewport);
     await reader.loadPage();
     await provideFixture(reader);
     expect(reader.pageErrors).toEqual([]);

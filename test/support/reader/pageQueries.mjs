@@ -30,20 +30,33 @@ export function readVisibleText() {
 
 /** Returns the colour of each mark drawn over the frame, and the text under it. */
 export function readMarks() {
-  function readCoveredText({ x, y, width, height }) {
-    const middle = y.baseVal.value + height.baseVal.value / 2;
-    const range = document.caretRangeFromPoint(x.baseVal.value + 1, middle);
+  function readCoveredText(group) {
+    const first = group.firstChild.getBBox();
+    const last = group.lastChild.getBBox();
+    const range = document.caretRangeFromPoint(
+      first.x + 1,
+      first.y + first.height / 2,
+    );
     const end = document.caretRangeFromPoint(
-      x.baseVal.value + width.baseVal.value - 1,
-      middle,
+      last.x + last.width - 1,
+      last.y + last.height / 2,
     );
     range.setEnd(end.startContainer, end.startOffset);
-    return range.toString().trim();
+    return range.toString();
   }
   return [...window.frameElement.parentElement.querySelectorAll('svg g')].map(
     group => ({
       color: group.getAttribute('fill'),
-      text: [...group.children].map(readCoveredText).filter(Boolean).join(' '),
+      text: readCoveredText(group),
     }),
   );
+}
+
+export function selectElements(selectors) {
+  const [first, last] = selectors.map(selector =>
+    document.querySelector(selector),
+  );
+  document
+    .getSelection()
+    .setBaseAndExtent(first, 0, last, last.childNodes.length);
 }
