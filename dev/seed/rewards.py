@@ -12,12 +12,12 @@ from civic_shelf.rewards.schemas import RewardCreate
 from civic_shelf.rewards.service import create_redemption, decide_redemption
 from dev.seed.timeline import PastAction
 
-# (name, cost, stock, description)
+# (name, icon, cost, stock, description)
 REWARDS = [
-    ("Bookmark set", 25, 120, "Five card bookmarks with designs from historic ballot papers."),
-    ("Canvas book bag", 50, 10, "A strong cotton bag with the library's emblem."),
-    ("Pocket constitution", 75, 0, "The full text in a clothbound edition."),
-    ("Museum ticket", 100, 40, "One visit to the Election Museum, with a guided tour."),
+    ("Bookmark set", "bookmark", 25, 120, "Five bookmarks printed with historic ballot papers."),
+    ("Canvas book bag", "bag", 50, 10, "A strong cotton bag with the library's emblem."),
+    ("Pocket constitution", "book", 75, 0, "The full text in a clothbound edition."),
+    ("Museum ticket", "ticket", 100, 40, "One visit to the Election Museum, with a guided tour."),
 ]
 # (days ago, account, reward name, the librarian's decision a day later)
 REDEMPTIONS = [
@@ -33,8 +33,8 @@ REDEMPTIONS = [
 def add_rewards(session: Session) -> dict[str, UUID]:
     """Return the reward ids by name."""
     reward_ids = {}
-    for name, cost, stock, description in REWARDS:
-        fields = RewardCreate(name=name, cost=cost, stock=stock, description=description)
+    for name, icon, cost, stock, description in REWARDS:
+        fields = RewardCreate(name=name, icon=icon, cost=cost, stock=stock, description=description)
         reward_ids[name] = create_reward(session, fields).id
     return reward_ids
 

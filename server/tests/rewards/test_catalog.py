@@ -5,7 +5,13 @@ import pytest
 from civic_shelf.models import Reward
 from tests.support.rewards import create_reward
 
-REWARD_BODY = {"name": "Museum ticket", "description": "Admits one", "cost": 100, "stock": 40}
+REWARD_BODY = {
+    "name": "Museum ticket",
+    "description": "Admits one",
+    "icon": "ticket",
+    "cost": 100,
+    "stock": 40,
+}
 
 
 def list_names(client, path):
@@ -43,7 +49,8 @@ def test_repeated_creation_with_one_id_inserts_one_row(factory, librarian_client
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("name", "  "), ("cost", 0), ("cost", 2**31), ("stock", -1)]
+    ("field", "value"),
+    [("name", "  "), ("icon", "car"), ("cost", 0), ("cost", 2**31), ("stock", -1)],
 )
 def test_invalid_field_is_named(librarian_client, field, value):
     response = librarian_client.post("/admin/rewards", json={**REWARD_BODY, field: value})

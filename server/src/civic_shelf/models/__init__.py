@@ -22,7 +22,7 @@ from civic_shelf.models.notifications import (
     ReadReceipt,
 )
 from civic_shelf.models.points import PointEntry, PointReason
-from civic_shelf.models.rewards import Redemption, RedemptionState, Reward
+from civic_shelf.models.rewards import Redemption, RedemptionState, Reward, RewardIcon
 from civic_shelf.models.sync import Annotation, Bookmark, DatabaseIdentity, ReadingState
 
 __all__ = [
@@ -54,6 +54,7 @@ __all__ = [
     "Redemption",
     "RedemptionState",
     "Reward",
+    "RewardIcon",
     "Role",
     "SavedTitle",
     "TextPage",

@@ -14,6 +14,15 @@ class RedemptionState(StrEnum):
     REJECTED = "rejected"
 
 
+class RewardIcon(StrEnum):
+    GIFT = "gift"
+    BOOKMARK = "bookmark"
+    BAG = "bag"
+    TICKET = "ticket"
+    BOOK = "book"
+    BADGE = "badge"
+
+
 class Reward(Base):
     __tablename__ = "rewards"
     __table_args__ = (
@@ -25,6 +34,7 @@ class Reward(Base):
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
+    icon: Mapped[RewardIcon] = mapped_column(default=RewardIcon.GIFT)
     cost: Mapped[int]
     stock: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)

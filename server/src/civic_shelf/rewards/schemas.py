@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
-from civic_shelf.models import RedemptionState
+from civic_shelf.models import RedemptionState, RewardIcon
 from civic_shelf.pagination import Page
 from civic_shelf.schemas import ApiModel, RequestModel
 
@@ -18,6 +18,7 @@ class Reward(ApiModel):
     id: UUID
     name: str
     description: str
+    icon: RewardIcon
     cost: int
     stock: int
     active: bool
@@ -31,6 +32,7 @@ class RewardCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
     name: Name
     description: Description = ""
+    icon: RewardIcon = RewardIcon.GIFT
     cost: Cost
     stock: Stock
     active: bool = True
@@ -41,6 +43,7 @@ class RewardUpdate(RequestModel):
 
     name: Name | None = None
     description: Description | None = None
+    icon: RewardIcon | None = None
     cost: Cost | None = None
     stock: Stock | None = None
     active: bool | None = None

@@ -29,8 +29,14 @@ def replace_with_another_zip(_content):
 
 
 def set_unknown_revision(content):
-    manifest = json.loads(ZipFile(BytesIO(content)).read("manifest.json"))
-    return build_zip({"manifest.json": json.dumps(manifest | {"schema_revision": "9999"})})
+    return edit_manifest(content, schema_revision="9999")
+
+
+def edit_manifest(content, **fields):
+    archive = ZipFile(BytesIO(content))
+    members = {name: archive.read(name) for name in archive.namelist()}
+    manifest = json.loads(members["manifest.json"]) | fields
+    return build_zip(members | {"manifest.json": json.dumps(manifest)})
 
 
 @pytest.mark.parametrize(
@@ -74,3 +80,15 @@ def test_existing_database_outside_the_data_directory_is_not_overwritten(
 
     assert result.exit_code == 1
     assert "is not empty" in result.stderr
+
+
+def test_backup_from_an_older_version_is_migrated(factory, run_command, empty_settings, tmp_path):
+    user, path = factory.create_user(), tmp_path / "old.zip"
+    run_command("backup", path)
+    path.write_bytes(
+        edit_manifest(path.read_bytes(), schema_revision="0001", table_names=["users"])
+    )
+
+    run_command("restore", path, settings=empty_settings)
+
+    assert [row.id for row in read_snapshot(empty_settings)["users"]] == [user.id]
