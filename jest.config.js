@@ -31,6 +31,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default on a two-core machine is one worker.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     // Tests that do not depend on the platform run once, in this project.

@@ -1,11 +1,20 @@
 :root {
   --inset-top: 47px;
   --inset-bottom: 34px;
+  --inset-side: 0px;
 }
 
 :root[data-platform='android'] {
   --inset-top: 36px;
   --inset-bottom: 24px;
+}
+
+@media (orientation: landscape) and (max-height: 500px) {
+  :root[data-platform='ios'] {
+    --inset-top: 0px;
+    --inset-bottom: 21px;
+    --inset-side: 47px;
+  }
 }
 
 html,
@@ -33,8 +42,7 @@ textarea {
 
 /* react-native-safe-area-context measures the insets as the padding of this element. */
 body > div[style*='safe-area-inset'] {
-  padding-top: var(--inset-top) !important;
-  padding-bottom: var(--inset-bottom) !important;
+  padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;
 }
 
 .status-bar,

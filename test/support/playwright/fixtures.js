@@ -26,8 +26,11 @@ async function provideWorkerResources({}, provide) {
 const test = baseTest.extend({
   workerResources: [provideWorkerResources, { scope: 'worker' }],
 
-  async library({ workerResources }, provide) {
-    await provide(connectLibrary(await workerResources.server.resetLibrary()));
+  isSeeded: [false, { option: true }],
+
+  async library({ workerResources, isSeeded }, provide) {
+    const { server } = workerResources;
+    await provide(connectLibrary(await server.resetLibrary({ isSeeded })));
   },
 
   async previewUrl({ workerResources, library }, provide) {

@@ -1,13 +1,16 @@
 """Serves libraries to the Jest and Chromium tests: `python library_server.py SMTP_PORT`.
 
-Each line on stdin replaces the current library with an empty one and prints its URL. The port
-changes too, so a request left over from one test cannot reach the next. EOF ends the process.
+Each line on stdin, "empty" or "seeded", replaces the current library with a new one and prints
+its URL. The port changes too, so a request left over from one test cannot reach the next.
+EOF ends the process.
 """
 
 import secrets
 import shutil
 import socket
 import sys
+from contextlib import redirect_stdout
+from functools import cache
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Thread
@@ -17,12 +20,15 @@ import typer
 import uvicorn
 from fastapi import APIRouter
 
-from civic_shelf.context import Context
+from civic_shelf.clock import get_system_time
+from civic_shelf.command_support import open_database
+from civic_shelf.context import AppContext, Context
 from civic_shelf.locks import lock_user
 from civic_shelf.migrations.runner import migrate_database
 from civic_shelf.models import PointEntry, PointReason, Role
 from civic_shelf.points.service import record_entry
 from civic_shelf.settings import Settings
+from dev.seed.library import seed_library
 from dev.server import create_dev_app
 
 # Longer than any test, so the server never closes a connection that a client is about to reuse.
@@ -72,22 +78,31 @@ class LibraryThread(Thread):
         self.server.should_exit = True
 
 
+@cache
+def get_template(root_directory: str, smtp_port: int, template_name: str) -> Settings:
+    settings = Settings(
+        secret_key=secrets.token_hex(32),
+        data_directory=Path(root_directory, template_name),
+        database_url=None,
+        bcrypt_rounds=4,
+        smtp_host="127.0.0.1",
+        smtp_port=smtp_port,
+        smtp_username=None,
+    )
+    migrate_database(settings)
+    if template_name == "seeded":
+        # stdout carries only URLs.
+        with open_database(settings) as database, redirect_stdout(None):
+            seed_library(AppContext(settings, database, get_system_time))
+    return settings
+
+
 def serve_libraries(smtp_port: int) -> None:
     with TemporaryDirectory(prefix="civic-shelf-") as root_directory:
-        template = Settings(
-            secret_key=secrets.token_hex(32),
-            data_directory=Path(root_directory, "template"),
-            database_url=None,
-            bcrypt_rounds=4,
-            smtp_host="127.0.0.1",
-            smtp_port=smtp_port,
-            smtp_username=None,
-        )
-        migrate_database(template)
-
         threads: list[LibraryThread] = []
         try:
-            for _line in sys.stdin:
+            for line in sys.stdin:
+                template = get_template(root_directory, smtp_port, line.strip())
                 threads = [thread for thread in threads if thread.is_alive()]
                 for thread in threads:
                     thread.request_stop()

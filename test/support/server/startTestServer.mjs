@@ -28,10 +28,10 @@ export async function startTestServer() {
     handle.unref(),
   );
 
-  /** Replaces the current library with an empty one at a new address. */
-  async function resetLibrary() {
+  /** Replaces the current library with a new one, which is empty or holds the dev seed. */
+  async function resetLibrary({ isSeeded = false } = {}) {
     child.stdout.ref();
-    child.stdin.write('\n');
+    child.stdin.write(isSeeded ? 'seeded\n' : 'empty\n');
     const { value: apiUrl, done } = await outputLines.next();
     child.stdout.unref();
     if (done) {
