@@ -15,15 +15,32 @@ def test_a_new_installation_migrates_and_serves(run_command, start_server, empty
     assert server.client.get("/health").status_code == 200
 
 
-@pytest.mark.parametrize("secret_key", [None, "s" * 31], ids=["missing", "31 characters"])
-def test_an_unusable_secret_key_is_named_without_its_value(settings, secret_key):
-    environment = build_environment(settings) | {"CIVIC_SHELF_SECRET_KEY": secret_key}
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("CIVIC_SHELF_SECRET_KEY", None),
+        ("CIVIC_SHELF_SECRET_KEY", "s" * 31),
+        ("CIVIC_SHELF_DATABASE_URL", "not a database address"),
+        ("CIVIC_SHELF_SMTP_SENDER", "Election Library"),
+    ],
+)
+def test_an_invalid_setting_is_named_without_its_value(settings, name, value):
+    environment = build_environment(settings) | {name: value}
 
     result = CliRunner().invoke(cli.app, ["migrate"], env=environment)
 
     assert result.exit_code == 1
-    assert "CIVIC_SHELF_SECRET_KEY" in result.output
-    assert "s" * 31 not in result.output
+    assert name in result.output
+    assert str(value) not in result.output
+
+
+def test_migrate_reports_a_data_directory_that_it_cannot_create(run_command, empty_settings):
+    empty_settings.data_directory.touch()
+
+    result = run_command("migrate", settings=empty_settings)
+
+    assert result.exit_code == 1
+    assert f"cannot use data_directory={empty_settings.data_directory}" in result.output
 
 
 def test_serve_refuses_a_database_that_was_never_migrated(run_command, empty_settings):

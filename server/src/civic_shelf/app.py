@@ -33,6 +33,7 @@ from civic_shelf.errors import (
 )
 from civic_shelf.events import router as events
 from civic_shelf.middleware.body_limit import BodyLimitMiddleware
+from civic_shelf.middleware.cache_control import CacheControlMiddleware
 from civic_shelf.middleware.request_log import RequestLogMiddleware
 from civic_shelf.notifications import router as notifications
 from civic_shelf.notifications.hub import NotificationHub
@@ -102,6 +103,7 @@ def create_api() -> FastAPI:
     include_routers(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

@@ -9,7 +9,12 @@ from fastapi import FastAPI
 from civic_shelf.accounts.commands import create_librarian
 from civic_shelf.app import create_app
 from civic_shelf.backup.commands import back_up_library, restore_library
-from civic_shelf.command_support import load_settings, open_database, report_database_errors
+from civic_shelf.command_support import (
+    exit_with_error,
+    load_settings,
+    open_database,
+    report_database_errors,
+)
 from civic_shelf.ingest.commands import import_titles
 from civic_shelf.logging_config import LOGGING_CONFIG
 from civic_shelf.migrations.runner import get_head_revision, migrate_database
@@ -36,8 +41,11 @@ app.command("restore")(restore_library)
 def apply_migrations() -> None:
     """Create the database, or upgrade it to this version."""
     settings = load_settings()
-    with report_database_errors():
-        migrate_database(settings)
+    try:
+        with report_database_errors():
+            migrate_database(settings)
+    except OSError as error:
+        exit_with_error(f"cannot use data_directory={settings.data_directory}: {error.strerror}")
     typer.echo(f"The database is at revision {get_head_revision(settings)}.")
 
 

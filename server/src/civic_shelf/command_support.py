@@ -9,7 +9,7 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from civic_shelf.database import Database
+from civic_shelf.database import Database, is_storage_full_error
 from civic_shelf.migrations.runner import get_current_revision, get_head_revision
 from civic_shelf.settings import ENVIRONMENT_PREFIX, Settings
 
@@ -35,7 +35,12 @@ def report_database_errors() -> Iterator[None]:
     try:
         yield
     except OperationalError as error:
-        exit_with_error(f"database operation failed: {error.orig}")
+        cause = "the disk is full" if is_storage_full_error(error) else error.orig
+        exit_with_error(f"database operation failed: {cause}")
+    except ModuleNotFoundError as error:
+        if error.name != "psycopg":
+            raise
+        exit_with_error("PostgreSQL needs its driver; install civic-shelf[postgresql]")
 
 
 @contextmanager

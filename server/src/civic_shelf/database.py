@@ -4,6 +4,7 @@ import errno
 import sqlite3
 from collections.abc import Mapping, Sequence
 from contextlib import AbstractContextManager
+from threading import Lock
 from typing import Any
 
 from anyio import to_thread
@@ -40,6 +41,8 @@ class Database:
             self._lookup_engine = _create_postgresql_engine(self.url, "AUTOCOMMIT")
         self._read_sessions = sessionmaker(self.read_engine, autoflush=False)
         self._write_sessions = sessionmaker(self.write_engine, expire_on_commit=False)
+        self._inline_connection: Connection | None = None
+        self._inline_lock = Lock()
 
     def begin_read(self) -> AbstractContextManager[Session]:
         """Open a session that sees one snapshot and never commits."""
@@ -55,12 +58,22 @@ class Database:
         """Run one SELECT that an index bounds. A scan belongs in `begin_read`, in a thread."""
         if self.is_sqlite:
             # A WAL reader waits for no lock, and the lookup costs less than a thread switch.
-            return self._execute_lookup(statement, parameters)
+            with self._inline_lock:
+                return self._get_inline_connection().execute(statement, parameters).all()
         return await to_thread.run_sync(self._execute_lookup, statement, parameters)
 
     def close(self) -> None:
+        if self._inline_connection is not None:
+            self._inline_connection.close()
+            self._inline_connection = None
         for engine in (self._lookup_engine, self.read_engine, self.write_engine):
             engine.dispose()
+
+    def _get_inline_connection(self) -> Connection:
+        # The driver is in autocommit mode, so keeping this connection holds no snapshot.
+        if self._inline_connection is None:
+            self._inline_connection = self._lookup_engine.connect()
+        return self._inline_connection
 
     def _execute_lookup(
         self, statement: Executable, parameters: Mapping[str, Any]

@@ -38,9 +38,5 @@ LOGGING_CONFIG: dict[str, Any] = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "private"}},
     # At INFO, uvicorn logs the client address and the full URL of each connection.
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {
-        "civic_shelf": {"level": "INFO"},
-        # APScheduler warns whenever a job outlasts its interval, which is normal for these jobs.
-        "apscheduler.scheduler": {"level": "ERROR"},
-    },
+    "loggers": {"civic_shelf": {"level": "INFO"}},
 }

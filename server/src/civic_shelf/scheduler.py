@@ -17,6 +17,9 @@ from civic_shelf.notifications.mailer import send_pending_emails
 
 PUSH_INTERVAL_SECONDS = 0.25
 REVOCATION_INTERVAL_SECONDS = 5
+# A job may outlast its interval. `_run_job` then skips the second instance, whereas
+# max_instances=1 would log a warning for each skip.
+JOB_DEFAULTS = {"max_instances": 2, "misfire_grace_time": None}
 
 AsyncJob = Callable[[], Awaitable[None]]
 
@@ -44,7 +47,7 @@ async def run_all_jobs(context: AppContext) -> None:
 @asynccontextmanager
 async def run_scheduler(context: AppContext, hub: NotificationHub) -> AsyncIterator[None]:
     """Run the jobs at their intervals; on exit, wait for those in progress."""
-    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults=JOB_DEFAULTS)
     job_locks: list[asyncio.Lock] = []
 
     def add_job(name: str, job: AsyncJob, interval_seconds: float) -> None:
@@ -68,5 +71,7 @@ async def run_scheduler(context: AppContext, hub: NotificationHub) -> AsyncItera
 
 
 async def _run_job(job: AsyncJob, lock: asyncio.Lock) -> None:
+    if lock.locked():
+        return
     async with lock:
         await job()

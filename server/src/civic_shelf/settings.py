@@ -15,7 +15,9 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
-    database_url: str | None = Field(default=None, repr=False)
+    database_url: str | None = Field(
+        default=None, pattern=r"^(sqlite:///|postgresql(\+psycopg)?://).", repr=False
+    )
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     address_limit_per_hour: int = Field(default=3000, ge=1)
 
@@ -23,4 +25,4 @@ class Settings(BaseSettings):
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str = "Civic Shelf <no-reply@localhost>"
+    smtp_sender: str = Field(default="Civic Shelf <no-reply@localhost>", pattern=r"^.+@.+$")

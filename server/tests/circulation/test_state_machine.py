@@ -27,10 +27,11 @@ from tests.support.clock import FakeClock
 
 SEED = 20270108
 USER_COUNT = 6
-TITLE_COUNT = 2
+# A three-day loan is renewable at once, so renewals often meet a queue.
+LOAN_DAYS_PER_TITLE = [3, 5]
 
 user_indexes = strategies.integers(0, USER_COUNT - 1)
-title_indexes = strategies.integers(0, TITLE_COUNT - 1)
+title_indexes = strategies.integers(0, len(LOAN_DAYS_PER_TITLE) - 1)
 row_indexes = strategies.integers(0, USER_COUNT - 1)
 
 
@@ -226,8 +227,8 @@ def check_transition(before, after):
 
 
 def test_lending_keeps_its_guarantees_under_any_sequence_of_operations(database, factory):
-    for _ in range(TITLE_COUNT):
-        factory.create_title(loan_days=4)
+    for loan_days in LOAN_DAYS_PER_TITLE:
+        factory.create_title(loan_days=loan_days)
     settings = hypothesis.settings(
         max_examples=25,
         stateful_step_count=40,

@@ -4,20 +4,18 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
 from sqlalchemy import bindparam, select
 
 from civic_shelf.auth.tokens import Audience, verify_token
-from civic_shelf.context import AppContext, Context
+from civic_shelf.context import AppContext, get_context
 from civic_shelf.errors import ForbiddenError, InvalidTokenError
 from civic_shelf.models import AuthSession, Role, User
 
 SELECT_SESSION_USER = (
     select(User.id, User.role).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
 )
-
-bearer_scheme = HTTPBearer(auto_error=False)
 
 
 @dataclass(frozen=True)
@@ -37,15 +35,20 @@ async def authenticate_token(context: AppContext, access_token: str) -> Authenti
     return AuthenticatedUser(user_id, role, claims.session_id)
 
 
-async def require_user(
-    context: Context,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> AuthenticatedUser:
-    if credentials is None:
-        raise InvalidTokenError("the Authorization header has no bearer token")
-    return await authenticate_token(context, credentials.credentials)
+class BearerAuthentication(HTTPBearer):
+    """The security scheme and the session check in one dependency.
+
+    Resolving a sub-dependency costs FastAPI about as much as the session lookup itself.
+    """
+
+    async def __call__(self, request: Request) -> AuthenticatedUser:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise InvalidTokenError("the Authorization header has no bearer token")
+        return await authenticate_token(await get_context(request), credentials.credentials)
 
 
+require_user = BearerAuthentication(scheme_name="HTTPBearer", auto_error=False)
 CurrentUser = Annotated[AuthenticatedUser, Depends(require_user)]
 
 
