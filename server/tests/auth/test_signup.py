@@ -58,6 +58,7 @@ def test_an_email_that_differs_in_case_or_spaces_is_a_duplicate(client):
     ("field_name", "value"),
     [
         ("email", "student"),
+        ("email", "=?utf-8?q?teacher?=@example.org"),
         ("password", "7 chars"),
         pytest.param("password", "x" * 257, id="password-257 characters"),
         ("displayName", "   "),

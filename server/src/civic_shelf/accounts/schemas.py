@@ -11,7 +11,15 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
 MAX_DISPLAY_NAME_LENGTH = 100
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # A mail header would decode the word, which changes the recipient.
+    if "=?" in email:
+        raise ValueError('email contains "=?", which starts a MIME encoded word')
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[Password, StringConstraints(min_length=MIN_PASSWORD_LENGTH)]
 DisplayName = Annotated[
