@@ -11,7 +11,8 @@ import { useRowEditor } from './rowEditor';
 
 const CATEGORY_RESOURCE = {
   scope: 'categories',
-  listRoot: 'categories',
+  listLoadedRows: queryClient =>
+    queryClient.getQueryData(['categories', {}]) ?? [],
   getRow: getAdminCategory,
   createRow: createCategory,
   updateRow: updateCategory,

@@ -8,7 +8,7 @@ import {
   publishEvent,
   updateEvent,
 } from '../../api/admin/events';
-import { useListQuery } from '../queries';
+import { listLoadedItems, useListQuery } from '../queries';
 import { useClient } from '../StoreContext';
 import { useFileUpload } from '../upload';
 import { MAX_IMAGE_BYTES, validateFileSize } from './fileLimits';
@@ -16,7 +16,7 @@ import { useRowEditor } from './rowEditor';
 
 const EVENT_RESOURCE = {
   scope: 'events',
-  listRoot: 'adminEvents',
+  listLoadedRows: queryClient => listLoadedItems(queryClient, 'adminEvents'),
   getRow: getAdminEvent,
   createRow: createEvent,
   updateRow: updateEvent,

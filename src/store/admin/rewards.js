@@ -4,12 +4,12 @@ import {
   listAdminRewards,
   updateReward,
 } from '../../api/admin/rewards';
-import { useListQuery } from '../queries';
+import { listLoadedItems, useListQuery } from '../queries';
 import { useRowEditor } from './rowEditor';
 
 const REWARD_RESOURCE = {
   scope: 'rewards',
-  listRoot: 'adminRewards',
+  listLoadedRows: queryClient => listLoadedItems(queryClient, 'adminRewards'),
   getRow: getAdminReward,
   createRow: createReward,
   updateRow: updateReward,

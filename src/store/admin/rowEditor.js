@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listLoadedItems, useRowQuery } from '../queries';
+import { useRowQuery } from '../queries';
 import { useAccount } from '../StoreContext';
 import { invalidateScope } from './invalidation';
 
@@ -25,10 +25,10 @@ export function useRowEditor(resource, rowId) {
     queryKey,
     fetchRow: () => resource.getRow(client, id),
     findLoadedRow: () =>
-      listLoadedItems(queryClient, resource.listRoot).find(
-        row => row.id === rowId,
-      ),
+      resource.listLoadedRows(queryClient).find(row => row.id === rowId),
     enabled: Boolean(rowId),
+    // The saved list is refreshed after a change; a saved row would not be.
+    isSaved: false,
   });
 
   /** Replaces `query.data` with `row`, the server's response to a change. */

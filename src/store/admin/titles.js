@@ -6,7 +6,7 @@ import {
   listAdminTitles,
   updateTitle,
 } from '../../api/admin/titles';
-import { omitEmptyFilters, useListQuery } from '../queries';
+import { listLoadedItems, omitEmptyFilters, useListQuery } from '../queries';
 import { useClient } from '../StoreContext';
 import { useFileUpload } from '../upload';
 import {
@@ -18,7 +18,7 @@ import { useRowEditor } from './rowEditor';
 
 const TITLE_RESOURCE = {
   scope: 'catalog',
-  listRoot: 'adminTitles',
+  listLoadedRows: queryClient => listLoadedItems(queryClient, 'adminTitles'),
   getRow: getAdminTitle,
   createRow: createTitle,
   updateRow: updateTitle,

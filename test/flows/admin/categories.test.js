@@ -49,7 +49,7 @@ describe('categories', () => {
     ).toBeOnTheScreen();
   });
 
-  it('refuses a duplicate name', async () => {
+  it('shows a duplicate name as an error of the field', async () => {
     await renderCategories(['Law']);
     await pressButton('Add category');
 
@@ -57,8 +57,8 @@ describe('categories', () => {
     await pressButton('Save');
 
     expect(
-      await screen.findByText('A category with this name already exists.'),
-    ).toBeOnTheScreen();
+      await screen.findByHintText('A category with this name already exists.'),
+    ).toHaveAccessibleName('Name');
   });
 
   it('deletes an empty category', async () => {

@@ -86,6 +86,19 @@ describe('event editor', () => {
     ]);
   });
 
+  it('leaves without asking once the image has saved the draft', async () => {
+    await renderNewEventEditor();
+    await fillFields({ Title: 'Open Day ' });
+    await pressButton('Add image');
+    await screen.findByRole('button', { name: 'Replace image' });
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: /^Open Day.*Draft$/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('removes the image', async () => {
     const { library } = await renderNewEventEditor();
     await pressButton('Add image');

@@ -50,6 +50,21 @@ describe('reward editor', () => {
     ).toBeOnTheScreen();
   });
 
+  it("replaces the list's stale values with the server's", async () => {
+    const library = await createLibrary();
+    const reward = await library.createReward({ stock: 10 });
+    const client = await library.getAdminClient();
+    await renderAdmin({ library, section: 'Rewards' });
+    await screen.findByRole('button', { name: /10 left$/ });
+    await client.patch(`/admin/rewards/${reward.id}`, { stock: 9 });
+
+    await pressButton(/10 left$/);
+
+    expect(await screen.findByDisplayValue('9')).toHaveAccessibleName(
+      'In stock',
+    );
+  });
+
   it('keeps a stock that changed on the server while the form was open', async () => {
     const { library, reward } = await renderRewardEditor();
     const client = await library.getAdminClient();

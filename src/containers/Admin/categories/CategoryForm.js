@@ -22,15 +22,26 @@ function CategoryForm({ heading, editor }) {
   const hasTitles = category?.titleCount > 0;
   const { form, closeEditor } = useEditorForm({ name: category?.name ?? '' });
 
+  function notifyOpener(createdCategoryId) {
+    navigation.dispatch({
+      ...CommonActions.setParams({ createdCategoryId }),
+      source: openerKey,
+    });
+  }
+
   async function saveCategory(values) {
-    const { id } = await editor.saveCategory(values);
-    if (openerKey) {
-      navigation.dispatch({
-        ...CommonActions.setParams({ createdCategoryId: id }),
-        source: openerKey,
-      });
+    try {
+      const { id } = await editor.saveCategory(values);
+      if (openerKey) {
+        notifyOpener(id);
+      }
+      closeEditor(t('category.saved'));
+    } catch (error) {
+      if (error.code !== 'duplicate_category') {
+        throw error;
+      }
+      form.setError('name', { message: t('errors:duplicate_category') });
     }
-    closeEditor(t('category.saved'));
   }
 
   async function deleteCategory() {

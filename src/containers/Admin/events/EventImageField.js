@@ -12,6 +12,7 @@ import { useIsOffline } from '../../../store/connection';
 import { RADIUS } from '../../../theme';
 import DestructiveAction from '../editor/DestructiveAction';
 import UploadStatus from '../editor/UploadStatus';
+import { getFormValues } from './eventValues';
 
 function EventImageField({ form, editor, upload }) {
   const { t } = useTranslation('admin');
@@ -24,7 +25,8 @@ function EventImageField({ form, editor, upload }) {
   const { submitForm: saveDraftAndPickFile } = useFormSubmit(
     form,
     async values => {
-      await editor.saveEvent(values);
+      const draft = await editor.saveEvent(values);
+      form.reset(getFormValues(draft), { keepDirtyValues: false });
       await upload.pickFile();
     },
   );

@@ -15,7 +15,8 @@ import DailyLoansSheet from './DailyLoansSheet';
 const CHART_HEIGHT = 92;
 
 function Bars({ days, highestCount }) {
-  const { colors } = useTheme();
+  const { colors, isHighContrast } = useTheme();
+  const lastDayColor = isHighContrast ? colors.primary : colors.accent;
 
   return (
     <View style={styles.bars}>
@@ -28,7 +29,7 @@ function Bars({ days, highestCount }) {
               height:
                 (CHART_HEIGHT * day.loanCount) / Math.max(highestCount, 1),
               backgroundColor:
-                day === days.at(-1) ? colors.accent : colors.primary,
+                day === days.at(-1) ? lastDayColor : colors.primary,
             },
           ]}
         />
