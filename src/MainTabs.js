@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from './components/TabBar';
+import { useShortWindow } from './components/useShortWindow';
 import { useToast } from './components/useToast';
 import ExpiredSessionBar from './containers/Auth/ExpiredSessionBar';
 import BrowseStack from './containers/Browse/BrowseStack';
@@ -20,21 +21,35 @@ const TAB_ICONS = {
   ProfileTab: 'account',
 };
 
-function renderTabBar({ state, navigation }) {
+function renderTabLayout({ children }) {
   return (
     <>
+      {children}
       <ExpiredSessionBar />
-      <TabBar state={state} navigation={navigation} icons={TAB_ICONS} />
     </>
   );
 }
 
 function MainTabs() {
   const { showError } = useToast();
+  const isRail = useShortWindow();
   useBackgroundError(showError);
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          state={state}
+          navigation={navigation}
+          icons={TAB_ICONS}
+          isRail={isRail}
+        />
+      )}
+      screenLayout={renderTabLayout}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isRail ? 'left' : 'bottom',
+      }}>
       <Tab.Screen name="HomeTab" component={HomeScreen} />
       <Tab.Screen name="BrowseTab" component={BrowseStack} />
       <Tab.Screen

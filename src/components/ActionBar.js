@@ -14,6 +14,8 @@ function ActionBar({ onLayout, children }) {
     <View
       onLayout={onLayout}
       style={{
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
         paddingBottom: Math.max(insets.bottom, SPACING.md),
         borderTopWidth: borderWidth,
         borderColor: colors.outlineVariant,

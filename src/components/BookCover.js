@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../ServicesContext';
 import { getCoverColor } from '../utils/coverColor';
 import { getImageUrl } from '../utils/imageUrl';
+import { getParagraphAlignment } from '../utils/textDirection';
 import CoverFrame from './CoverFrame';
 import TypesetCover from './TypesetCover';
 
@@ -16,6 +17,7 @@ function BookCover({ title, width, style }) {
         text={title.title}
         color={getCoverColor(title.id)}
         width={width}
+        align={getParagraphAlignment(title.title)}
       />
       {title.coverKey && (
         <CachedImage

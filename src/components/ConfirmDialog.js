@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '../theme';
@@ -19,10 +18,6 @@ function ConfirmDialog({
   onClose,
 }) {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   async function handleConfirm() {
     try {

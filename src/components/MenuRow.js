@@ -8,10 +8,12 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 import { useAsyncAction } from './useAsyncAction';
+import { useLargeText } from './useLargeText';
 
 /** `value` and `badge` are strings; a badge marks something that needs action. */
 function MenuRow({ icon, label, value, badge, isDestructive, onPress }) {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const { run, isBusy } = useAsyncAction(onPress);
 
   return (
@@ -20,7 +22,9 @@ function MenuRow({ icon, label, value, badge, isDestructive, onPress }) {
       aria-busy={isBusy}
       onPress={run}
       style={styles.row}>
-      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />
+      )}
       <View style={styles.texts}>
         <Text color={isDestructive ? 'error' : 'onSurface'}>{label}</Text>
         {Boolean(value) && (

@@ -1,5 +1,11 @@
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
 
 import { OverlayContext } from './OverlayContext';
@@ -15,6 +21,10 @@ function Overlay({ label, isBackdropClear, onClose, children }) {
   });
 
   useEffect(() => registerOverlay(), [registerOverlay]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>

@@ -1,19 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import ScrollContent from './ScrollContent';
-import SkeletonList from './SkeletonList';
+import SkeletonCards from './SkeletonCards';
+
+function RowError({ query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (query.error.code !== 'not_found') {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <EmptyState
+      icon="help"
+      title={t('notFound.title')}
+      message={t('notFound.message')}
+      actionLabel={t('notFound.action')}
+      onAction={() => navigation.goBack()}
+    />
+  );
+}
 
 /** Calls `children` with the query's data, or shows its loading or error state. */
-function QueryContent({ query, skeleton = <SkeletonList />, children }) {
+function QueryContent({ query, skeleton = <SkeletonCards />, children }) {
   if (query.data) {
     return children(query.data);
   }
   return (
     <ScrollContent>
-      {query.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      ) : (
-        skeleton
-      )}
+      {query.error ? <RowError query={query} /> : skeleton}
     </ScrollContent>
   );
 }

@@ -1,11 +1,14 @@
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { LegendList } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
 import { SPACING } from '../theme';
 import Divider from './Divider';
 import ErrorState from './ErrorState';
+import SkeletonCards from './SkeletonCards';
 import SkeletonList from './SkeletonList';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
@@ -16,9 +19,9 @@ function Gap() {
   return <View style={styles.gap} />;
 }
 
-function Placeholder({ query, empty }) {
+function Placeholder({ query, empty, hasDividers }) {
   if (query.isLoading) {
-    return <SkeletonList />;
+    return hasDividers ? <SkeletonList /> : <SkeletonCards />;
   }
   if (query.error) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -43,9 +46,12 @@ function QueryList({
   const { colors } = useTheme();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   return (
     <LegendList
+      ref={listRef}
       data={query.items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
@@ -57,7 +63,9 @@ function QueryList({
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
       }
-      ListEmptyComponent={<Placeholder query={query} empty={empty} />}
+      ListEmptyComponent={
+        <Placeholder query={query} empty={empty} hasDividers={hasDividers} />
+      }
       ListFooterComponent={
         <View>
           {query.isFetchingNextPage && (

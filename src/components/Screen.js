@@ -17,19 +17,13 @@ function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <View
-      style={[
-        styles.fill,
-        {
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: colors.background,
-        },
-      ]}>
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <View
         style={{
+          ...sidePadding,
           paddingTop: insets.top,
           backgroundColor: colors[headerColor],
         }}>
@@ -38,7 +32,7 @@ function Screen({
           <OfflineBanner />
         </ContentColumn>
       </View>
-      <View style={styles.fill}>{children}</View>
+      <View style={[styles.fill, sidePadding]}>{children}</View>
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>
   );

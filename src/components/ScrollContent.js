@@ -4,12 +4,13 @@ import { SPACING } from '../theme';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
-function ScrollContent({ onRefresh, children }) {
+function ScrollContent({ ref, onRefresh, children }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}

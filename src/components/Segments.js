@@ -3,13 +3,18 @@ import { useTheme } from 'react-native-paper';
 
 import { MIN_TARGET_SIZE, SPACING } from '../theme';
 import Icon from './Icon';
+import TabList from './TabList';
 import Text from './Text';
 import Touchable from './Touchable';
 import { useLargeText } from './useLargeText';
 
+function RadioGroup(viewProps) {
+  return <View role="radiogroup" {...viewProps} />;
+}
+
 const ROLES = {
-  tab: { groupRole: 'tablist', stateProp: 'aria-selected' },
-  radio: { groupRole: 'radiogroup', stateProp: 'aria-checked' },
+  tab: { Group: TabList, stateProp: 'aria-selected' },
+  radio: { Group: RadioGroup, stateProp: 'aria-checked' },
 };
 
 function Segment({ option, role, isSelected, onPress }) {
@@ -41,10 +46,10 @@ function Segment({ option, role, isSelected, onPress }) {
 /** With large text the segments wrap, and the gaps remain as their dividers. */
 function Segments({ label, options, value, onChange, role = 'tab' }) {
   const { colors, borderWidth } = useTheme();
+  const { Group } = ROLES[role];
 
   return (
-    <View
-      role={ROLES[role].groupRole}
+    <Group
       aria-label={label}
       style={[
         styles.group,
@@ -64,7 +69,7 @@ function Segments({ label, options, value, onChange, role = 'tab' }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Group>
   );
 }
 

@@ -1,86 +1,69 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { BottomNavigation, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Icon from './Icon';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme';
+import TabBarItem from './TabBarItem';
+import TabList from './TabList';
 
-// Paper's bar has this much padding of its own below the labels.
-const BAR_BOTTOM_PADDING = 16;
-const MAX_LABEL_SCALE = 1.15;
-
-// Paper draws each label twice for a cross-fade, so a tab needs its own label.
-function renderTab({
-  key,
-  route,
-  accessibilityState,
-  onPress,
-  style,
-  children,
-}) {
-  return (
-    <Pressable
-      key={key}
-      role="tab"
-      aria-label={route.title}
-      aria-selected={accessibilityState.selected}
-      onPress={onPress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}>
-      {children}
-    </Pressable>
-  );
-}
-
-function renderIcon({ route, focused }) {
-  return focused ? (
-    <Icon name={route.icon} color="onSecondaryContainer" />
-  ) : (
-    <Icon name={`${route.icon}-outline`} color="onSurfaceVariant" />
-  );
-}
-
-function TabBar({ state, navigation, icons }) {
+/** Material's navigation bar, or with `isRail` its rail, which Paper lacks. */
+function TabBar({ state, navigation, icons, isRail }) {
   const { t } = useTranslation();
   const { colors, borderWidth } = useTheme();
   const insets = useSafeAreaInsets();
-  const routes = state.routes.map(route => ({
-    ...route,
-    title: t(`tabs.${route.name}`),
-    icon: icons[route.name],
-  }));
+  const selectedRoute = state.routes[state.index];
+  const edgeStyle = isRail
+    ? {
+        borderRightWidth: borderWidth,
+        paddingLeft: insets.left,
+        paddingTop: insets.top,
+      }
+    : { borderTopWidth: borderWidth };
 
-  function selectTab({ route }) {
+  function selectTab(route) {
     const event = navigation.emit({
       type: 'tabPress',
       target: route.key,
       canPreventDefault: true,
     });
-    if (!event.defaultPrevented && route.key !== routes[state.index].key) {
+    if (!event.defaultPrevented && route !== selectedRoute) {
       navigation.navigate(route.name, route.params);
     }
   }
 
   return (
-    <BottomNavigation.Bar
-      navigationState={{ index: state.index, routes }}
-      safeAreaInsets={{
-        bottom: Math.max(insets.bottom - BAR_BOTTOM_PADDING, 0),
-      }}
-      labelMaxFontSizeMultiplier={MAX_LABEL_SCALE}
-      renderIcon={renderIcon}
-      renderTouchable={renderTab}
-      onTabPress={selectTab}
+    <View
       style={{
-        borderTopWidth: borderWidth,
+        ...edgeStyle,
+        paddingBottom: Math.max(insets.bottom, SPACING.md),
         borderColor: colors.outlineVariant,
         backgroundColor: colors.surface,
-      }}
-    />
+      }}>
+      <TabList style={isRail ? styles.rail : styles.bar}>
+        {state.routes.map(route => (
+          <TabBarItem
+            key={route.key}
+            label={t(`tabs.${route.name}`)}
+            icon={icons[route.name]}
+            isSelected={route === selectedRoute}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </TabList>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
+  bar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    paddingTop: SPACING.sm,
+  },
+  rail: { flex: 1, width: 76, paddingTop: SPACING.sm },
 });
 
 export default TabBar;

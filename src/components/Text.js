@@ -35,7 +35,8 @@ function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  // Paper sets the app's direction, which misplaces punctuation in Arabic titles.
+  text: { flexShrink: 1, maxWidth: '100%', writingDirection: 'auto' },
   centered: { textAlign: 'center' },
 });
 

@@ -3,13 +3,14 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useServices } from '../ServicesContext';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 const VISIBILITY_MS = 5000;
-// Clears the header, so that Back stays reachable while a toast shows.
-const HEADER_OFFSET = 60;
+// Clears the tab bar or a footer, so that both stay reachable.
+const BAR_CLEARANCE = 72;
 
 function ToastCard({ icon, message }) {
   const { colors } = useTheme();
@@ -32,19 +33,26 @@ const TOAST_TYPES = {
     isVisible && <ToastCard icon="alert-circle" message={text1} />,
 };
 
+// The library avoids the keyboard on iOS only.
 function ToastHost() {
+  const { KeyboardStickyView } = useServices();
   const insets = useSafeAreaInsets();
 
   return (
-    <Toast
-      config={TOAST_TYPES}
-      topOffset={insets.top + HEADER_OFFSET}
-      visibilityTime={VISIBILITY_MS}
-    />
+    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        config={TOAST_TYPES}
+        position="bottom"
+        bottomOffset={Math.max(insets.bottom, SPACING.md) + BAR_CLEARANCE}
+        avoidKeyboard={false}
+        visibilityTime={VISIBILITY_MS}
+      />
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { pointerEvents: 'box-none' },
   card: {
     width: '90%',
     maxWidth: MAX_CONTENT_WIDTH,

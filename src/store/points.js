@@ -6,8 +6,9 @@ import { useAccount, useStoreEvent } from './StoreContext';
 
 export function usePointsBalance() {
   const { user } = useAccount();
-  useResourceRefresh(['account'], user);
-  return useAtomValue(user.valueAtom).pointsBalance;
+  const query = useResourceRefresh(['account'], user);
+  const balance = useAtomValue(user.valueAtom).pointsBalance;
+  return { balance, refetch: () => query.refetch() };
 }
 
 export function usePointEntries() {

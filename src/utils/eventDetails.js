@@ -2,6 +2,8 @@ import { format, isAfter, isSameDay } from 'date-fns';
 
 import { formatShortDate, formatTime } from './format';
 
+const WEB_LINK_PATTERN = /https?:\/\/[^\s<>"“”]*[^\s<>"“”.,;:!?)']/gi;
+
 function formatDay(date) {
   return format(date, 'EEEE d MMMM yyyy');
 }
@@ -14,6 +16,11 @@ export function describeEventVenue({ venue, online }, t) {
     icon: 'video-outline',
     label: venue ? t('events:venueAndOnline', { venue }) : t('events:online'),
   };
+}
+
+/** Returns the distinct web addresses in `body`, without trailing punctuation. */
+export function listEventLinks({ body }) {
+  return [...new Set(body.match(WEB_LINK_PATTERN))];
 }
 
 /** The time on an event's card: its start, or its end when that matters more. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
@@ -19,7 +19,8 @@ function ExpiredSessionBar() {
   const navigation = useNavigation();
   const { status } = useSession();
   const isOffline = useIsOffline();
-  const isVisible = status === 'expired' && !isOffline;
+  const isFocused = useIsFocused();
+  const isVisible = status === 'expired' && !isOffline && isFocused;
   useAnnouncement(isVisible && t('expired.message'));
 
   if (!isVisible) {

@@ -12,12 +12,15 @@ import { getCurrentPasswordRules } from '../../utils/accountRules';
 import { getNextFieldProps } from '../../utils/focusChain';
 import EmailField from './EmailField';
 
-function SignInScreen({ navigation }) {
+function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { user: expiredUser } = useSession();
   const { signIn } = useAuthActions();
   const form = useForm({
-    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+    defaultValues: {
+      email: expiredUser?.email ?? route.params?.email ?? '',
+      password: '',
+    },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,

@@ -21,7 +21,7 @@ const DEFAULT_VALUES = {
   educationLevel: 'none',
 };
 
-function SignUpScreen() {
+function SignUpScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { signUp } = useAuthActions();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
@@ -54,6 +54,13 @@ function SignUpScreen() {
         tone="primary"
         icon="shield-lock-outline"
         message={t('signUp.privacy')}
+      />
+      <Button
+        mode="text"
+        label={t('signUp.haveAccount')}
+        onPress={() =>
+          navigation.navigate('SignIn', { email: form.getValues('email') })
+        }
       />
     </FormScreen>
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import ActionHint from '../../components/ActionHint';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import Text from '../../components/Text';
+import OnlineButton from '../../components/OnlineButton';
 import { useIsOffline } from '../../store/connection';
 import { useSession } from '../../store/session';
 import { getBrowseRoute } from '../../utils/routes';
@@ -11,29 +12,26 @@ import { useLendingActions } from '../Lending/useLendingActions';
 import { useBookStatus } from './useBookStatus';
 import { useJoinQueue } from './useJoinQueue';
 
-/** A button that needs the server: it says why when it cannot be used. */
-function ServerButton({ offlineReason, ...buttonProps }) {
-  const { t } = useTranslation('auth');
-  const navigation = useNavigation();
+function LoanActions({ loan, passage }) {
+  const { t } = useTranslation('lending');
   const isOffline = useIsOffline();
-  const session = useSession();
+  const { openReader, confirmReturn } = useLendingActions();
 
-  if (session.status === 'expired' && !isOffline) {
-    return (
-      <Button
-        label={t('expired.action')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
-    );
-  }
   return (
     <>
-      {isOffline && (
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {offlineReason}
-        </Text>
-      )}
-      <Button isDisabled={isOffline} {...buttonProps} />
+      {isOffline && <ActionHint>{t('offline.return')}</ActionHint>}
+      <ButtonRow>
+        <Button
+          mode="outlined"
+          label={t('return')}
+          isDisabled={isOffline}
+          onPress={() => confirmReturn(loan)}
+        />
+        <Button
+          label={t('read')}
+          onPress={() => openReader(loan.title, passage)}
+        />
+      </ButtonRow>
     </>
   );
 }
@@ -41,30 +39,29 @@ function ServerButton({ offlineReason, ...buttonProps }) {
 function BookAction({ title, passage }) {
   const { t } = useTranslation('lending');
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const session = useSession();
   const { status, loan, hold } = useBookStatus(title);
-  const { openReader, borrowAndRead, confirmReturn, confirmLeaveQueue } =
-    useLendingActions();
+  const { borrowAndRead, confirmLeaveQueue } = useLendingActions();
   const joinQueue = useJoinQueue();
 
+  if (status === 'onLoan') {
+    return <LoanActions loan={loan} passage={passage} />;
+  }
+  if (session.status === 'expired' && !isOffline) {
+    return (
+      <Button
+        label={t('auth:expired.action')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
+  }
+
   switch (status) {
-    case 'onLoan':
-      return (
-        <ButtonRow>
-          <Button
-            mode="outlined"
-            label={t('return')}
-            onPress={() => confirmReturn(loan)}
-          />
-          <Button
-            label={t('read')}
-            onPress={() => openReader(title, passage)}
-          />
-        </ButtonRow>
-      );
     case 'ready':
     case 'available':
       return (
-        <ServerButton
+        <OnlineButton
           label={t('borrow')}
           offlineReason={t('offline.borrow')}
           onPress={() => borrowAndRead(title, passage)}
@@ -72,7 +69,7 @@ function BookAction({ title, passage }) {
       );
     case 'waiting':
       return (
-        <ServerButton
+        <OnlineButton
           mode="outlined"
           label={t('leaveQueue')}
           offlineReason={t('offline.queue')}
@@ -88,7 +85,7 @@ function BookAction({ title, passage }) {
       );
     default:
       return (
-        <ServerButton
+        <OnlineButton
           label={t('joinQueue')}
           offlineReason={t('offline.queue')}
           onPress={() => joinQueue(title)}

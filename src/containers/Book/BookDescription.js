@@ -8,6 +8,7 @@ import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { joinDetails } from '../../utils/format';
 import { getLanguageName } from '../../utils/languageName';
+import ExpandableText from './ExpandableText';
 
 function BookDescription({ title }) {
   const { t } = useTranslation('book');
@@ -23,7 +24,9 @@ function BookDescription({ title }) {
   return (
     <>
       <SectionHeader title={t('about')} />
-      {Boolean(title.description) && <Text>{title.description}</Text>}
+      {Boolean(title.description) && (
+        <ExpandableText text={title.description} />
+      )}
       {details !== '' && (
         <Text variant="bodySmall" color="onSurfaceVariant">
           {details}

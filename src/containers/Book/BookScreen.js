@@ -7,6 +7,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useTitle } from '../../store/catalog';
 import { useHolds } from '../../store/holds';
 import { useLoans } from '../../store/loans';
+import { refetchQueries } from '../../utils/refetchQueries';
 import BookAction from './BookAction';
 import BookDescription from './BookDescription';
 import BookFacts from './BookFacts';
@@ -24,10 +25,6 @@ function BookScreen({ route }) {
   const loans = useLoans();
   const holds = useHolds();
 
-  function refetchAll() {
-    return Promise.all([query.refetch(), loans.refetch(), holds.refetch()]);
-  }
-
   return (
     <Screen
       headerColor={query.data && 'coverBackdrop'}
@@ -37,7 +34,8 @@ function BookScreen({ route }) {
       }>
       <QueryContent query={query} skeleton={<BookSkeleton />}>
         {title => (
-          <ScrollContent onRefresh={refetchAll}>
+          <ScrollContent
+            onRefresh={() => refetchQueries([query, loans, holds])}>
             <BookHeading title={title} />
             <BookStatusCard title={title} />
             {passage && <PassagePreview passage={passage} />}

@@ -5,6 +5,7 @@ import { useToast } from '../../components/useToast';
 import { useServices } from '../../ServicesContext';
 import { useHoldActions, useHolds } from '../../store/holds';
 import { useNotificationPermission } from '../../store/inbox';
+import { useLimitDialog } from '../Lending/useLimitDialog';
 
 /**
  * Returns a function that joins a title's queue. On a user's only queue it then
@@ -17,6 +18,7 @@ export function useJoinQueue() {
   const { showMessage } = useToast();
   const holds = useHolds();
   const { joinQueue } = useHoldActions();
+  const handleLimitError = useLimitDialog();
   const { permission, requestPermission } = useNotificationPermission();
 
   async function enableNotifications() {
@@ -25,7 +27,7 @@ export function useJoinQueue() {
     }
   }
 
-  return async function joinTitleQueue(title) {
+  async function joinTitleQueue(title) {
     const { position } = await joinQueue(title.id);
     accessibility.announce(t('lending:position', { position }));
 
@@ -38,5 +40,7 @@ export function useJoinQueue() {
         onConfirm: enableNotifications,
       });
     }
-  };
+  }
+
+  return title => joinTitleQueue(title).catch(handleLimitError);
 }

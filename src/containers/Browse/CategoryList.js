@@ -33,7 +33,7 @@ function CategoryList({ level, onLevelChange }) {
           onPress={() => openCategory(category)}
         />
       )}
-      empty={<EmptyLibrary />}
+      empty={<EmptyLibrary onRefresh={categories.refetch} />}
       footer={
         categories.items.length > 0 && (
           <Button

@@ -5,6 +5,7 @@ import QueryList from '../../components/QueryList';
 import SectionHeader from '../../components/SectionHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { usePassageSearch, useTitles } from '../../store/catalog';
+import { refetchQueries } from '../../utils/refetchQueries';
 import PassageCard from './PassageCard';
 import TitleMatches from './TitleMatches';
 
@@ -24,7 +25,7 @@ function SearchResults({ query, onClear }) {
     <QueryList
       query={{
         ...passages,
-        refetch: () => Promise.all([titles.refetch(), passages.refetch()]),
+        refetch: () => refetchQueries([titles, passages]),
       }}
       getKey={result => result.title.id}
       renderItem={result => <PassageCard {...result} />}

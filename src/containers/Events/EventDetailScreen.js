@@ -4,20 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import EventImage from '../../components/EventImage';
 import IconTile from '../../components/IconTile';
+import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import Skeleton from '../../components/Skeleton';
+import SkeletonBlock from '../../components/SkeletonBlock';
 import Text from '../../components/Text';
+import { useServices } from '../../ServicesContext';
 import { useEvent } from '../../store/events';
 import { useNow } from '../../store/time';
 import { RADIUS } from '../../theme';
 import {
   describeEventSchedule,
   describeEventVenue,
+  listEventLinks,
 } from '../../utils/eventDetails';
+import { getParagraphAlignment } from '../../utils/textDirection';
 import CalendarButton from './CalendarButton';
 
 function DetailRow({ icon, label, detail }) {
@@ -33,8 +39,19 @@ function DetailRow({ icon, label, detail }) {
   );
 }
 
+function EventSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={175} radius={RADIUS.card} />
+      <SkeletonBlock width="75%" height={26} />
+      <SkeletonBlock height={144} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
 function EventDetailScreen({ route }) {
   const { t } = useTranslation('events');
+  const { links } = useServices();
   const now = useNow();
   const query = useEvent(route.params.eventId);
   const isUpcoming = query.data && isAfter(query.data.endsAt, now);
@@ -45,7 +62,7 @@ function EventDetailScreen({ route }) {
       footer={
         isUpcoming && <CalendarButton key={query.data.id} event={query.data} />
       }>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<EventSkeleton />}>
         {event => (
           <ScrollContent onRefresh={query.refetch}>
             <EventImage event={event} style={styles.image} />
@@ -63,8 +80,21 @@ function EventDetailScreen({ route }) {
               {(event.online || Boolean(event.venue)) && (
                 <DetailRow {...describeEventVenue(event, t)} />
               )}
+              {listEventLinks(event).map(url => (
+                <MenuRow
+                  key={url}
+                  icon="open-in-new"
+                  label={t('openLink')}
+                  value={url}
+                  onPress={() => links.openUrl(url)}
+                />
+              ))}
             </RowGroup>
-            <Text selectable>{event.body}</Text>
+            <Text
+              selectable
+              style={{ textAlign: getParagraphAlignment(event.body) }}>
+              {event.body}
+            </Text>
           </ScrollContent>
         )}
       </QueryContent>

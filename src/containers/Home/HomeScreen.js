@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
 import { getHours } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +14,7 @@ import { useNotifications } from '../../store/inbox';
 import { useLoans } from '../../store/loans';
 import { usePointsBalance } from '../../store/points';
 import { useNow } from '../../store/time';
+import { refetchQueries } from '../../utils/refetchQueries';
 import { getTabRoute } from '../../utils/routes';
 import EventCard from '../Events/EventCard';
 import CurrentLoans from './CurrentLoans';
@@ -39,6 +42,8 @@ function HomeScreen({ navigation }) {
   const newArrivals = useTitles(NEW_ARRIVALS_FILTERS);
   const events = useEvents();
   const notifications = useNotifications();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   const readyHolds = holds.items.filter(hold => hold.state === 'ready');
   const hasNoLoans =
@@ -46,11 +51,14 @@ function HomeScreen({ navigation }) {
   const [nextEvent] = events.items;
 
   function refetchAll() {
-    return Promise.all(
-      [loans, holds, newArrivals, events, notifications].map(query =>
-        query.refetch(),
-      ),
-    );
+    return refetchQueries([
+      points,
+      loans,
+      holds,
+      newArrivals,
+      events,
+      notifications,
+    ]);
   }
 
   return (
@@ -60,13 +68,13 @@ function HomeScreen({ navigation }) {
       actions={
         <>
           <PointsPill
-            points={points}
+            points={points.balance}
             onPress={() => navigation.navigate('Rewards')}
           />
           <InboxButton />
         </>
       }>
-      <ScrollContent onRefresh={refetchAll}>
+      <ScrollContent ref={scrollRef} onRefresh={refetchAll}>
         {readyHolds.map(hold => (
           <ReadyHoldCard key={hold.id} hold={hold} />
         ))}

@@ -20,7 +20,7 @@ function NewArrivals({ query, onRetry }) {
     return <ErrorState error={query.error} onRetry={onRetry} />;
   }
   if (!query.isLoading && query.items.length === 0) {
-    return <EmptyLibrary />;
+    return <EmptyLibrary onRefresh={onRetry} />;
   }
   return (
     <>

@@ -6,6 +6,7 @@ import { useToast } from '../../components/useToast';
 import { useHoldActions } from '../../store/holds';
 import { useLoanActions } from '../../store/loans';
 import { formatShortDate } from '../../utils/format';
+import { useLimitDialog } from './useLimitDialog';
 
 /** The store's lending actions with their dialogs, messages and navigation. */
 export function useLendingActions() {
@@ -15,14 +16,19 @@ export function useLendingActions() {
   const { showMessage } = useToast();
   const { borrowTitle, renewLoan, returnLoan } = useLoanActions();
   const { leaveQueue } = useHoldActions();
+  const handleLimitError = useLimitDialog();
 
   function openReader(title, passage) {
     navigation.navigate('Reader', { titleId: title.id, passage });
   }
 
   async function borrowAndRead(title, passage) {
-    await borrowTitle(title.id);
-    openReader(title, passage);
+    try {
+      await borrowTitle(title.id);
+      openReader(title, passage);
+    } catch (error) {
+      handleLimitError(error);
+    }
   }
 
   async function requestRenewal(loan) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import ActionHint from '../../components/ActionHint';
 import Button from '../../components/Button';
-import Text from '../../components/Text';
 import { useServices } from '../../ServicesContext';
 import {
   formatNotebookMarkdown,
@@ -21,15 +21,11 @@ function ExportButton({ entry }) {
 
   return (
     <>
-      <Text
-        variant="caption"
-        color="onSurfaceVariant"
-        isCentered
-        maxFontSizeMultiplier={1.3}>
+      <ActionHint>
         {entry.title
           ? t('notebook.exportLimit', { limit: MAX_EXPORTED_QUOTE_CHARACTERS })
           : t('notebook.exportOffline')}
-      </Text>
+      </ActionHint>
       <Button
         icon="export-variant"
         label={t('notebook.export')}

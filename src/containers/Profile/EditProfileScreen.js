@@ -1,11 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';
 import Notice from '../../components/Notice';
+import OnlineButton from '../../components/OnlineButton';
 import { useFormSubmit } from '../../components/useFormSubmit';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useToast } from '../../components/useToast';
 import { useAccountActions, useSession } from '../../store/session';
 import EducationLevelField from '../Auth/EducationLevelField';
 import NameField from '../Auth/NameField';
@@ -14,6 +15,7 @@ function EditProfileScreen() {
   const { t } = useTranslation('profile');
   const { displayName, educationLevel } = useSession().user;
   const { updateAccount } = useAccountActions();
+  const { showMessage } = useToast();
   const form = useForm({ defaultValues: { displayName, educationLevel } });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
@@ -22,6 +24,7 @@ function EditProfileScreen() {
     async values => {
       await updateAccount(values);
       leaveScreen();
+      showMessage(t('editSaved'));
     },
   );
 
@@ -29,8 +32,9 @@ function EditProfileScreen() {
     <FormScreen
       title={t('screens.EditProfile')}
       footer={
-        <Button
+        <OnlineButton
           label={t('common:save')}
+          offlineReason={t('editOffline')}
           isBusy={isSubmitting}
           onPress={submitForm}
         />

@@ -5,7 +5,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { usePointsBalance } from '../../store/points';
 import { SPACING } from '../../theme';
 import PointsRing from './PointsRing';
 
@@ -27,9 +26,8 @@ function describeGoal(rewards, balance, t) {
     : { fraction: 0, message: t('goal.none') };
 }
 
-function PointsCard({ rewards, onSeeRewards }) {
+function PointsCard({ balance, rewards, onSeeRewards }) {
   const { t } = useTranslation('profile');
-  const balance = usePointsBalance();
   const { fraction, message } = describeGoal(rewards, balance, t);
 
   return (

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import MenuRow from '../../components/MenuRow';
@@ -6,10 +8,11 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
 import { useServices } from '../../ServicesContext';
-import { usePointEntries } from '../../store/points';
+import { usePointsBalance } from '../../store/points';
 import { useRedemptions, useRewards } from '../../store/rewards';
 import { useSavedTitles } from '../../store/savedTitles';
 import { useSession } from '../../store/session';
+import { refetchQueries } from '../../utils/refetchQueries';
 import SignOutRow from '../Settings/SignOutRow';
 import AccountSummary from './AccountSummary';
 import PointsCard from './PointsCard';
@@ -25,20 +28,18 @@ function ProfileScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const { config, platform } = useServices();
   const { user } = useSession();
-  const pointEntries = usePointEntries();
+  const points = usePointsBalance();
   const rewards = useRewards();
   const redemptions = useRedemptions();
   const savedTitles = useSavedTitles();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   const pendingCount = redemptions.items.filter(
     ({ state }) => state === 'pending',
   ).length;
 
   function refetchAll() {
-    return Promise.all(
-      [pointEntries, rewards, redemptions, savedTitles].map(query =>
-        query.refetch(),
-      ),
-    );
+    return refetchQueries([points, rewards, redemptions, savedTitles]);
   }
 
   function getRowProps(routeName, icon) {
@@ -51,12 +52,13 @@ function ProfileScreen({ navigation }) {
 
   return (
     <Screen isTabRoot title={t('common:tabs.ProfileTab')}>
-      <ScrollContent onRefresh={refetchAll}>
+      <ScrollContent ref={scrollRef} onRefresh={refetchAll}>
         <AccountSummary
           user={user}
           onEdit={() => navigation.navigate('EditProfile')}
         />
         <PointsCard
+          balance={points.balance}
           rewards={rewards.items}
           onSeeRewards={() => navigation.navigate('Rewards')}
         />

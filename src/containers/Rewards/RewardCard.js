@@ -14,6 +14,7 @@ import { useIsOffline } from '../../store/connection';
 import { useRewardActions } from '../../store/rewards';
 import { SPACING } from '../../theme';
 import { joinLabel } from '../../utils/format';
+import { REWARD_ICONS } from '../../utils/rewardIcons';
 
 function RewardCard({ reward, balance }) {
   const { t } = useTranslation('rewards');
@@ -49,7 +50,9 @@ function RewardCard({ reward, balance }) {
   return (
     <Card style={styles.card}>
       <Row
-        leading={<IconTile icon="gift" tone="warning" size={54} />}
+        leading={
+          <IconTile icon={REWARD_ICONS[reward.icon]} tone="warning" size={54} />
+        }
         trailing={redeemButton}>
         <View accessible>
           <Text variant="bookTitle">{reward.name}</Text>

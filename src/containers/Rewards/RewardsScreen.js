@@ -12,6 +12,7 @@ import { useIsOffline } from '../../store/connection';
 import { usePointsBalance } from '../../store/points';
 import { useRedemptions, useRewards } from '../../store/rewards';
 import { SPACING } from '../../theme';
+import { refetchQueries } from '../../utils/refetchQueries';
 import BrowsePrompt from '../Browse/BrowsePrompt';
 import RedemptionRow from './RedemptionRow';
 import RewardCard from './RewardCard';
@@ -40,7 +41,8 @@ function RecentRedemptions({ redemptions, onSeeAll }) {
 function RewardsScreen({ navigation }) {
   const { t } = useTranslation('rewards');
   const isOffline = useIsOffline();
-  const balance = usePointsBalance();
+  const points = usePointsBalance();
+  const { balance } = points;
   const rewards = useRewards();
   const redemptions = useRedemptions();
 
@@ -49,8 +51,7 @@ function RewardsScreen({ navigation }) {
       <QueryList
         query={{
           ...rewards,
-          refetch: () =>
-            Promise.all([rewards.refetch(), redemptions.refetch()]),
+          refetch: () => refetchQueries([points, rewards, redemptions]),
         }}
         header={
           <Text variant="bodySmall" color="onSurfaceVariant">

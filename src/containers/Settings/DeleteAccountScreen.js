@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
+import OnlineButton from '../../components/OnlineButton';
 import PasswordField from '../../components/PasswordField';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -43,9 +43,10 @@ function DeleteAccountScreen() {
     <FormScreen
       title={t('deletion.title')}
       footer={
-        <Button
+        <OnlineButton
           mode="danger"
           label={t('deletion.confirm')}
+          offlineReason={t('deletion.offline')}
           isBusy={isSubmitting}
           onPress={submitForm}
         />

@@ -45,7 +45,11 @@ function ShelfCard({ title, badge, actions, children }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { alignSelf: 'flex-start', borderRadius: RADIUS.cover },
+  cover: {
+    alignSelf: 'flex-start',
+    overflow: 'visible',
+    borderRadius: RADIUS.cover,
+  },
   summary: { gap: SPACING.xs },
   actions: {
     flexDirection: 'row',

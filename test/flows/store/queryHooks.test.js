@@ -147,7 +147,7 @@ it('charges once when a redemption is repeated after a lost response', async () 
   const reward = await library.createReward({ cost: 50 });
   await library.grantPoints(reader, 120);
   const { result } = await renderStoreHook(app, () => ({
-    balance: usePointsBalance(),
+    ...usePointsBalance(),
     ...useRewardActions(),
   }));
   interceptUrl(app.device, '/redemptions', (config, sendRequest) =>

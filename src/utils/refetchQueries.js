@@ -1,0 +1,3 @@
+export function refetchQueries(queries) {
+  return Promise.all(queries.map(query => query.refetch()));
+}
