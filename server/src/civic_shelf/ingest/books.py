@@ -11,7 +11,6 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from civic_shelf.catalog.indexing import update_derived_columns
-from civic_shelf.catalog.schemas import MAX_TEXT_LENGTHS
 from civic_shelf.context import AppContext
 from civic_shelf.ingest import storage
 from civic_shelf.ingest.file_types import detect_book_format
@@ -106,9 +105,10 @@ def attach_book(session: Session, title: Title, book: ParsedBook, keys: FileKeys
 
 
 def fill_empty_fields(title: Title, metadata: BookMetadata) -> None:
-    for name, max_length in MAX_TEXT_LENGTHS.items():
-        if not getattr(title, name):
-            setattr(title, name, getattr(metadata, name)[:max_length])
+    title.title = title.title or metadata.title
+    title.author = title.author or metadata.author
+    title.publisher = title.publisher or metadata.publisher
+    title.description = title.description or metadata.description
     title.language = title.language or metadata.language or None
     title.publication_year = title.publication_year or metadata.publication_year
     title.isbn = title.isbn or metadata.isbn

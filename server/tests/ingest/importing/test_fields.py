@@ -9,6 +9,8 @@ from civic_shelf.ingest.importing.fields import RowError, parse_title_fields
         ({}, "copies_total", 1),
         ({"copies": "3.0"}, "copies_total", 3),
         ({"copies": "3,00"}, "copies_total", 3),
+        ({"copies": "1.20E+01"}, "copies_total", 12),
+        ({"copies": "\uff11\uff12"}, "copies_total", 12),
         ({"copies": "Unlimited"}, "unlimited_copies", True),
         ({"levels": "Non-formal, BASIC"}, "levels", ["basic", "nonformal"]),
         ({"levels": "higher | basic / basic"}, "levels", ["basic", "higher"]),
@@ -25,6 +27,7 @@ def test_parses_a_cell(cells, field_name, expected):
         ("copies", "2.5"),
         ("copies", "1.000"),
         ("loan days", "0"),
+        ("category", "#N/A"),
         ("levels", "basic, expert"),
     ],
 )

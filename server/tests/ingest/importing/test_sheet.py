@@ -22,7 +22,7 @@ def read_content(tmp_path):
         'file,author,loan days\na.epub,"Peña, Inés",21\n',
         'file, author, loan days\ra.epub , "Peña, Inés", 21',
         '\ufeff"File";"AUTHOR";"Loan_Days"\r\n"a.epub";"Peña, Inés";"21"\r\n',
-        "loanDays\tFile name\tAuthors\n21\ta.epub\tPeña, Inés",
+        "loanDays\tFile name\tAuthors\n21\ta.epub\tPeña,\u00a0Inés",
         "Spring list, 2026, final\n\n;file;author;loan days;\n;;;;\n;a.epub;Peña, Inés;21;\n\n",
         "sep=;\nfile;author;loan days\na.epub;Peña, Inés;21\nfile;author;loan days",
     ],
@@ -63,6 +63,7 @@ def test_lists_columns_that_it_ignores(read_content):
     ("content", "expected_message"),
     [
         (b"", "no row has a column named 'file'"),
+        (b"file,title\n,", "no row follows the header"),
         (b"file,title,Title", "2 columns named 'title'"),
         ("file\nPeña.epub".encode("cp1252"), "save the sheet as CSV UTF-8"),
         (b'file,title\na.epub,"Unclosed\nb.epub,Next', "not valid CSV"),

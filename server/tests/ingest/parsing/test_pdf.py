@@ -58,6 +58,19 @@ def test_scan_with_one_text_page_has_no_text(parse_content):
     assert (metadata.page_count, metadata.has_text) == (20, False)
 
 
+def test_accepts_wrong_cross_reference_offsets(parse_content):
+    pdf = build_pdf().replace(b"startxref\n", b"startxref\n9")
+
+    assert parse_content(pdf).metadata.has_text
+
+
+def test_refuses_a_truncated_file_that_pdfium_can_open(parse_content):
+    pdf = build_pdf().partition(b"startxref")[0]
+
+    with pytest.raises(ParseError, match="truncated"):
+        parse_content(pdf)
+
+
 def test_accepts_an_owner_password(parse_content):
     pdf = build_pdf(encrypt=StandardEncryption("", ownerPassword="owner", canCopy=0))
 

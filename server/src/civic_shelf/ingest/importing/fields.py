@@ -7,8 +7,14 @@ from pydantic import ValidationError
 
 from civic_shelf.catalog import schemas
 from civic_shelf.catalog.levels import Level
+from civic_shelf.ingest.limits import MAX_TEXT_LENGTHS
 
-WHOLE_NUMBER_PATTERN = re.compile(r"\+?([0-9]{1,9})(?:[.,]00?)?")
+# Three decimals without an exponent are refused: 1.000 is one thousand in many locales.
+NUMBER_PATTERN = re.compile(r"\+?\d{1,9}([.,]\d{1,2}|([.,]\d+)?[eE][+-]?\d{1,2})?")
+# A formula's error value, or a control character other than tab and line breaks.
+CORRUPT_CELL_PATTERN = re.compile(
+    r"^#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!)$|[\x00-\x08\x0e-\x1f]"
+)
 LEVEL_PATTERN = re.compile(r"non[- _]?formal|[^\s,;/|]+")
 COLUMN_NAMES_BY_FIELD = {"copies_total": "copies", "loan_days": "loan days", "name": "category"}
 MAX_QUOTED_VALUE_LENGTH = 40
@@ -19,7 +25,10 @@ class RowError(Exception):
 
 
 def parse_title_fields(cells: dict[str, str]) -> schemas.TitleCreate:
-    values: dict[str, Any] = {name: cells.get(name, "") for name in schemas.MAX_TEXT_LENGTHS}
+    for column_name, cell in cells.items():
+        if CORRUPT_CELL_PATTERN.search(cell):
+            raise RowError(describe_cell(column_name, cell, "formula error or control character"))
+    values: dict[str, Any] = {name: cells.get(name, "") for name in MAX_TEXT_LENGTHS}
     values["levels"] = parse_levels(cells.get("levels", ""))
     if cells.get("copies", "").casefold() == "unlimited":
         values["unlimited_copies"] = True
@@ -43,21 +52,24 @@ def parse_category(name: str | None) -> schemas.CategoryCreate | None:
 def parse_levels(cell: str) -> list[Level]:
     names = {re.sub("[- _]", "", name) for name in LEVEL_PATTERN.findall(cell.casefold())}
     if not names <= set(Level):
-        raise RowError(f"levels={cell!r}: expected any of {', '.join(Level)}")
+        raise RowError(describe_cell("levels", cell, f"expected any of {', '.join(Level)}"))
     return [level for level in Level if level in names]
 
 
 def parse_whole_number(column_name: str, cell: str) -> int:
-    match = WHOLE_NUMBER_PATTERN.fullmatch(cell)
-    if match is None:
-        raise RowError(f"{column_name}={cell!r}: expected a whole number")
-    return int(match[1])
+    if NUMBER_PATTERN.fullmatch(cell) and (number := float(cell.replace(",", "."))).is_integer():
+        return int(number)
+    raise RowError(describe_cell(column_name, cell, "expected a whole number"))
 
 
 def describe_validation_error(error: ValidationError) -> str:
     descriptions = []
     for detail in error.errors():
-        field_name, value = str(detail["loc"][0]), str(detail["input"])[:MAX_QUOTED_VALUE_LENGTH]
+        field_name = str(detail["loc"][0])
         column_name = COLUMN_NAMES_BY_FIELD.get(field_name, field_name)
-        descriptions.append(f"{column_name}={value!r}: {detail['msg']}")
+        descriptions.append(describe_cell(column_name, str(detail["input"]), detail["msg"]))
     return "; ".join(descriptions)
+
+
+def describe_cell(column_name: str, cell: str, problem: str) -> str:
+    return f"{column_name}={cell[:MAX_QUOTED_VALUE_LENGTH]!r}: {problem}"

@@ -139,12 +139,15 @@ def split_table(table: Table) -> Sheet:
         for number, cells in enumerate(table[header_index + 1 :], start=header_index + 2)
         if "".join(cells).strip() and cells != table[header_index]
     ]
+    if not rows:
+        raise SheetError(f"no row follows the header in row {header_index + 1}")
     return Sheet(rows, [cell for cell in header if cell and not get_column_name(cell)])
 
 
 def build_row(number: int, header: list[str], cells: list[str]) -> SheetRow:
     row = SheetRow(number, cells={}, surplus_cells=[])
-    for index, cell in enumerate(map(str.strip, cells)):
+    for index, raw_cell in enumerate(cells):
+        cell = raw_cell.replace("\N{NO-BREAK SPACE}", " ").strip()
         header_cell = header[index] if index < len(header) else ""
         if cell and not header_cell:
             row.surplus_cells.append(cell)

@@ -19,10 +19,12 @@ PROTECTION_MESSAGES = {
 }
 # A scan often has a few text pages, such as the digitising library's notice.
 MIN_TEXT_PAGE_RATIO = 0.1
+TRAILER_BYTES = 16 * 1024
 
 
 def parse_pdf(input_path: Path, output_directory: Path) -> BookMetadata:
     with closing(open_document(input_path)) as document:
+        reject_truncated_file(document, input_path)
         page_count = len(document)
         if page_count > MAX_PAGE_COUNT:
             raise ParseError(f"page_count={page_count}, limit={MAX_PAGE_COUNT}")
@@ -42,6 +44,16 @@ def open_document(input_path: Path) -> pypdfium2.PdfDocument:
         if message := PROTECTION_MESSAGES.get(error.err_code):
             raise ParseError(message, "protected_file") from error
         raise
+
+
+def reject_truncated_file(document: pypdfium2.PdfDocument, input_path: Path) -> None:
+    """PDFium rebuilds a lost cross-reference table, so it can open an incomplete download."""
+    if pypdfium2.raw.FPDF_DocumentHasValidCrossReferenceTable(document):
+        return
+    with input_path.open("rb") as stream:
+        stream.seek(max(0, input_path.stat().st_size - TRAILER_BYTES))
+        if b"%%EOF" not in stream.read():
+            raise ParseError("the PDF is truncated: it has no cross-reference table and no %%EOF")
 
 
 def render_page(page: pypdfium2.PdfPage) -> Image.Image:

@@ -10,7 +10,7 @@ from collections.abc import Callable
 from dataclasses import asdict
 from pathlib import Path
 
-from civic_shelf.ingest.limits import PARSER_TIMEOUT_SECONDS
+from civic_shelf.ingest.limits import MAX_TEXT_LENGTHS, PARSER_TIMEOUT_SECONDS
 from civic_shelf.ingest.parsing.protocol import BookMetadata, ParseError
 from civic_shelf.ingest.parsing.text import clean_text
 
@@ -31,7 +31,12 @@ def run_worker(parse: Callable[[Path, Path], BookMetadata | None]) -> None:
     except BaseException as error:  # A panic in resvg is not an Exception.
         json.dump({"error": describe_error(error)}, sys.stdout)
     else:
-        json.dump({"metadata": asdict(metadata) if metadata else {}}, sys.stdout)
+        json.dump({"metadata": serialize_metadata(metadata) if metadata else {}}, sys.stdout)
+
+
+def serialize_metadata(metadata: BookMetadata) -> dict[str, object]:
+    values = asdict(metadata)
+    return values | {name: values[name][:length] for name, length in MAX_TEXT_LENGTHS.items()}
 
 
 def describe_error(error: BaseException) -> dict[str, str]:
