@@ -1,18 +1,18 @@
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from tests.support.library import publish_title, store_text
 
 
-def count_statements(database, client, path):
+def count_statements(client, path):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
-    event.listen(database.read_engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     client.get(path).raise_for_status()
-    event.remove(database.read_engine, "before_cursor_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
@@ -32,10 +32,10 @@ def add_saved_title(context, client):
         "/search?query=ballot",
     ],
 )
-def test_list_issues_no_query_per_row(context, database, librarian_client, path):
+def test_list_issues_no_query_per_row(context, librarian_client, path):
     add_saved_title(context, librarian_client)
-    single_row_count = count_statements(database, librarian_client, path)
+    single_row_count = count_statements(librarian_client, path)
     for _ in range(3):
         add_saved_title(context, librarian_client)
 
-    assert count_statements(database, librarian_client, path) == single_row_count > 0
+    assert count_statements(librarian_client, path) == single_row_count > 0

@@ -1,9 +1,10 @@
 """Covers, and the content of borrowed books."""
 
+from pathlib import Path
 from typing import Annotated, Literal
 from uuid import UUID
 
-import aiofiles
+import aiofiles.os
 from fastapi import APIRouter, Depends, Response
 from fastapi.responses import FileResponse
 
@@ -21,6 +22,9 @@ from civic_shelf.search.book_text import list_text_pages
 
 MEDIA_TYPES = {BookFormat.EPUB3: "application/epub+zip", BookFormat.PDF: "application/pdf"}
 COVER_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
+
+# One thread switch, where aiofiles.open, read and close would take three.
+read_file = aiofiles.os.wrap(Path.read_bytes)
 
 public_router = APIRouter(prefix="/covers", tags=["catalog"])
 router = APIRouter(
@@ -87,8 +91,7 @@ async def get_cover(
         raise NotFoundError("key is not an image key")
     path = get_image_path(context.settings.data_directory, key, is_thumbnail=size == "thumbnail")
     try:
-        async with aiofiles.open(path, "rb") as stream:
-            content = await stream.read()
+        content = await read_file(path)
     except FileNotFoundError as error:
         raise NotFoundError(f"key={key} does not exist") from error
     return Response(content, media_type="image/jpeg", headers=COVER_HEADERS)

@@ -1,11 +1,13 @@
 """Filtered and sorted pages of titles. A statement is built once per combination of filters."""
 
 import re
+from collections.abc import Sequence
 from datetime import datetime
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from anyio import to_thread
+from sqlalchemy import ColumnElement, Executable, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.catalog import schemas
@@ -14,6 +16,7 @@ from civic_shelf.catalog.levels import LEVEL_BITS
 from civic_shelf.catalog.queries import SELECT_ADMIN_TITLES, SELECT_TITLES, build_responses
 from civic_shelf.catalog.schemas import TitleSort
 from civic_shelf.circulation.availability import COPIES_AVAILABLE
+from civic_shelf.database import AnyRow, Database
 from civic_shelf.models import Title, TitleFacet
 from civic_shelf.pagination import Keyset, PageRequest
 from civic_shelf.search.tokens import fold_text
@@ -33,8 +36,8 @@ FACET_CONDITIONS = {
 }
 
 
-def list_titles(
-    session: Session, filters: schemas.TitleFilters, page: PageRequest, now: datetime
+async def fetch_titles(
+    database: Database, filters: schemas.TitleFilters, page: PageRequest, now: datetime
 ) -> schemas.TitlePage:
     facet_values, patterns = get_facet_values(filters), build_patterns(filters.query)
     statement = build_statement(
@@ -46,9 +49,20 @@ def list_titles(
     )
     keyset = KEYSETS[filters.sort]
     parameters = {"now": now, **facet_values, **patterns, **keyset.get_parameters(page)}
-    result = session.connection().execute(statement, parameters)
-    rows, next_cursor = keyset.split_rows(result.all(), page)
+    if patterns or filters.available:
+        # No index bounds these filters, so they must not block the event loop.
+        rows = await to_thread.run_sync(scan_rows, database, statement, parameters)
+    else:
+        rows = await database.fetch_rows(statement, parameters)
+    rows, next_cursor = keyset.split_rows(rows, page)
     return schemas.TitlePage(items=build_responses(rows, schemas.Title), next_cursor=next_cursor)
+
+
+def scan_rows(
+    database: Database, statement: Executable, parameters: dict[str, Any]
+) -> Sequence[AnyRow]:
+    with database.read_engine.connect() as connection:
+        return connection.execute(statement, parameters).all()
 
 
 def list_admin_titles(
@@ -79,16 +93,19 @@ def build_statement(
     conditions = [match_pattern(name) for name in pattern_names]
     if available_only:
         conditions.append(COPIES_AVAILABLE > 0)
-    if not facet_names:
-        active_titles = titles.where(Title.active, *conditions)
-        return keyset.paginate_statement(active_titles, has_cursor=has_cursor)
-
-    # SQLite reads each facet's index range only as far as the limit needs. Choosing the ids first
-    # spares it the availability of candidates that a later facet displaces.
     facet_ids = select(TitleFacet.id).where(*(FACET_CONDITIONS[name] for name in facet_names))
-    candidates = select(Title.id).where(Title.facet_id.in_(facet_ids), *conditions).correlate(None)
-    page_ids = keyset.paginate_statement(candidates, has_cursor=has_cursor)
-    return keyset.paginate_statement(titles.where(Title.id.in_(page_ids)), has_cursor=False)
+
+    if facet_names and not pattern_names:
+        # SQLite reads each facet's index range only as far as the limit needs. Choosing the ids
+        # first spares it the columns of candidates that a later facet displaces.
+        candidates = select(Title.id).where(Title.facet_id.in_(facet_ids), *conditions)
+        page_ids = keyset.paginate_statement(candidates.correlate(None), has_cursor=has_cursor)
+        return keyset.paginate_statement(titles.where(Title.id.in_(page_ids)), has_cursor=False)
+
+    if facet_names:
+        # Adding 0 keeps the planner on the index that also holds search_text.
+        conditions.append((Title.facet_id + 0).in_(facet_ids))
+    return keyset.paginate_statement(titles.where(Title.active, *conditions), has_cursor=has_cursor)
 
 
 def get_facet_values(filters: schemas.TitleFilters) -> dict[str, object]:

@@ -19,12 +19,11 @@ router = APIRouter(tags=["catalog"])
 
 
 @router.get("/titles")
-def list_titles(
+async def list_titles(
     filters: Annotated[schemas.TitleFilters, Query()], page: Pagination, context: Context
 ) -> schemas.TitlePage:
     """List active titles. Every word of `query` must occur in the title or the author."""
-    with context.database.begin_read() as session:
-        return listing.list_titles(session, filters, page, context.get_now())
+    return await listing.fetch_titles(context.database, filters, page, context.get_now())
 
 
 @router.get("/titles/{title_id}", responses=describe_errors(NotFoundError))

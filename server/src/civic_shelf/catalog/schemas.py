@@ -6,13 +6,13 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints, field_validator
 
 from civic_shelf.catalog.levels import Level
+from civic_shelf.ingest.limits import MAX_TEXT_LENGTHS
 from civic_shelf.ingest.parsing.isbn import find_isbn
 from civic_shelf.ingest.parsing.text import LANGUAGE_TAG_PATTERN
 from civic_shelf.models import BookFormat
 from civic_shelf.pagination import Page
 from civic_shelf.schemas import ApiModel, RequestModel
 
-MAX_TEXT_LENGTHS = {"title": 500, "author": 1000, "publisher": 300, "description": 10_000}
 MAX_QUERY_LENGTH = 200
 MAX_SORT_ORDER = 1_000_000
 

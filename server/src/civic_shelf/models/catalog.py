@@ -45,10 +45,10 @@ class Title(Base):
     __table_args__ = (
         CheckConstraint("copies_total BETWEEN 1 AND 500", name="copies_total"),
         CheckConstraint("loan_days >= 1", name="loan_days"),
-        # search_text lets a substring search scan these indexes without reading the table.
-        Index(None, "active", "published_at", "id", "search_text"),
-        Index(None, "active", "sort_title", "id", "search_text"),
-        Index(None, "active", "sort_author", "id", "search_text"),
+        # The last two columns let a substring search scan an index without reading the table.
+        Index(None, "active", "published_at", "id", "facet_id", "search_text"),
+        Index(None, "active", "sort_title", "id", "facet_id", "search_text"),
+        Index(None, "active", "sort_author", "id", "facet_id", "search_text"),
         Index(None, "facet_id", "published_at", "id"),
         Index(None, "facet_id", "sort_title", "id"),
         Index(None, "facet_id", "sort_author", "id"),

@@ -91,19 +91,19 @@ def upgrade() -> None:
         op.f("ix_titles_active_created_at_id"), "titles", ["active", "created_at", "id"]
     )
     op.create_index(
-        op.f("ix_titles_active_published_at_id_search_text"),
+        op.f("ix_titles_active_published_at_id_facet_id_search_text"),
         "titles",
-        ["active", "published_at", "id", "search_text"],
+        ["active", "published_at", "id", "facet_id", "search_text"],
     )
     op.create_index(
-        op.f("ix_titles_active_sort_author_id_search_text"),
+        op.f("ix_titles_active_sort_author_id_facet_id_search_text"),
         "titles",
-        ["active", "sort_author", "id", "search_text"],
+        ["active", "sort_author", "id", "facet_id", "search_text"],
     )
     op.create_index(
-        op.f("ix_titles_active_sort_title_id_search_text"),
+        op.f("ix_titles_active_sort_title_id_facet_id_search_text"),
         "titles",
-        ["active", "sort_title", "id", "search_text"],
+        ["active", "sort_title", "id", "facet_id", "search_text"],
     )
     op.create_index(op.f("ix_titles_category_id"), "titles", ["category_id"])
     op.create_index(op.f("ix_titles_created_at_id"), "titles", ["created_at", "id"])
