@@ -6,12 +6,10 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
-import { createServer, mergeConfig } from 'vite';
 
 import { PROJECT_DIRECTORY, PYTHON_PATH } from '../scripts/paths.mjs';
 import { startMailSink } from './mailSink.mjs';
 import { checkPortIsFree, checkServerPackages } from './prerequisites.mjs';
-import { createApiProxy, createViteConfig } from './preview/viteConfig.mjs';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const HEALTH_POLL_INTERVAL_MS = 200;
@@ -76,25 +74,9 @@ function printMail({ to, subject, text }) {
   );
 }
 
-async function startPreview() {
-  const { host, port } = addresses.preview;
-  const server = await createServer(
-    mergeConfig(createViteConfig({ isDevelopment: true }), {
-      cacheDir: path.join(PROJECT_DIRECTORY, `node_modules/.vite-${port}`),
-      server: {
-        host,
-        port,
-        strictPort: true,
-        proxy: createApiProxy(addresses.api.url),
-      },
-    }),
-  );
-  await server.listen();
-}
-
-/** Resolves to an exit code when the API or Metro exits, or after Ctrl-C. */
+/** Resolves to an exit code when any child exits, or after Ctrl-C. */
 function runChildProcesses(env) {
-  const { api, metro } = addresses;
+  const { api, metro, preview } = addresses;
   const { result } = concurrently(
     [
       {
@@ -106,11 +88,16 @@ function runChildProcesses(env) {
         name: 'metro',
         command: `react-native start --no-interactive --host ${metro.host} --port ${metro.port}`,
       },
+      {
+        name: 'preview',
+        command: `vite --config dev/preview/vite.config.mjs --host ${preview.host}`,
+        env: { API_URL: api.url, PREVIEW_PORT: preview.port },
+      },
     ],
     {
       cwd: PROJECT_DIRECTORY,
       killOthersOn: ['failure', 'success'],
-      prefixColors: ['cyan', 'magenta'],
+      prefixColors: ['cyan', 'magenta', 'green'],
     },
   );
   return result.then(
@@ -119,15 +106,20 @@ function runChildProcesses(env) {
   );
 }
 
-async function printUrlsWhenReady() {
-  const isApiReady = () =>
-    fetch(`${addresses.api.url}/health`).then(
+async function waitForUrl(url) {
+  const isReady = () =>
+    fetch(url).then(
       ({ ok }) => ok,
       () => false,
     );
-  while (!(await isApiReady())) {
+  while (!(await isReady())) {
     await delay(HEALTH_POLL_INTERVAL_MS);
   }
+}
+
+async function printUrlsWhenReady() {
+  await waitForUrl(`${addresses.api.url}/health`);
+  await waitForUrl(addresses.preview.url);
   console.log(`
 Civic Shelf is running. Press Ctrl-C to stop it.
 
@@ -147,7 +139,6 @@ try {
   runCommand(PYTHON_PATH, ['-m', 'dev.seed'], serverEnvironment);
 
   await startMailSink({ port: addresses.mail.port, onMail: printMail });
-  await startPreview();
   printUrlsWhenReady();
   process.exit(await runChildProcesses(serverEnvironment));
 } catch (error) {

@@ -19,21 +19,51 @@ const PUSH_SOURCES = {
   },
 };
 
+/** Reports an expired token as the server would, and waits until the app registers a new one. */
+function renewAccessToken({ state, controls }) {
+  return new Promise(resolve => {
+    const unsubscribe = state.subscribeToKeys(
+      ['pushAccessToken'],
+      ({ pushAccessToken }) => {
+        if (pushAccessToken) {
+          unsubscribe();
+          resolve();
+        }
+      },
+    );
+    controls.emitPushStatus('unauthorized');
+  });
+}
+
+async function fetchFirstRow(device, path) {
+  try {
+    const { data } = await axios.get(`/api${path}`, {
+      headers: {
+        Authorization: `Bearer ${device.state.get().pushAccessToken}`,
+      },
+    });
+    return data.items[0];
+  } catch (error) {
+    if (error.status !== 401) {
+      throw error;
+    }
+    await renewAccessToken(device);
+    device.controls.emitPushStatus('connected');
+    return fetchFirstRow(device, path);
+  }
+}
+
 /** Emits a push about the account's first hold, loan or event, so that a tap opens a real row. */
-export async function emitFakePush({ state, controls }, type) {
+export async function emitFakePush(device, type) {
   const { path, rowName, selectFields } = PUSH_SOURCES[type];
-  const { pushAccessToken } = state.get();
-  if (!pushAccessToken) {
+  if (!device.state.get().pushAccessToken) {
     throw new Error(
       'The app receives pushes only while signed in, online and in the foreground.',
     );
   }
-  const { data } = await axios.get(`/api${path}`, {
-    headers: { Authorization: `Bearer ${pushAccessToken}` },
-  });
-  const [row] = data.items;
+  const row = await fetchFirstRow(device, path);
   if (!row) {
     throw new Error(`This account has no ${rowName} for the push to refer to.`);
   }
-  controls.emitPush({ type, refId: row.id, ...selectFields(row) });
+  device.controls.emitPush({ type, refId: row.id, ...selectFields(row) });
 }

@@ -19,6 +19,7 @@ export class ReaderDriver {
     this.device = device;
     this.page = device.page;
     this.slider = this.page.getByRole('slider', { includeHidden: true });
+    this.webView = this.page.getByTestId('web-view');
     this.sheet = this.page.getByRole('dialog').last();
   }
 

@@ -3,7 +3,7 @@ import { build, mergeConfig, preview } from 'vite';
 import {
   createApiProxy,
   createViteConfig,
-} from '../../../dev/preview/viteConfig.mjs';
+} from '../../../dev/preview/baseConfig.mjs';
 
 /** Builds the device page in production mode. */
 export async function buildPreview(outputDirectory) {
