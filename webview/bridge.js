@@ -17,12 +17,15 @@ export function sendRequest(type, fields) {
   });
 }
 
+/** Any other error is a defect of the page. It goes to the console, so that the app does not call the book corrupt. */
 export function sendFailure(error) {
-  const code =
-    error instanceof TargetNotFoundError
-      ? 'target_not_found'
-      : 'unreadable_book';
-  sendMessage('failed', { code, message: error.message });
+  if (error instanceof TargetNotFoundError) {
+    sendMessage('failed', { code: 'target_not_found', message: error.message });
+  } else if (error instanceof UnreadableBookError) {
+    sendMessage('failed', { code: 'unreadable_book', message: error.message });
+  } else {
+    window.reportError(error);
+  }
 }
 
 function settleRequest(answer) {

@@ -13,7 +13,7 @@ const FONTS = [
     fontFamily: 'serif',
     packageName: 'literata',
     subsets: ['cyrillic', 'greek', 'vietnamese', 'latin-ext', 'latin'],
-    variants: ['400-normal', '400-italic', '600-normal', '600-italic'],
+    variants: ['400-normal', '400-italic', '600-normal'],
   },
   {
     fontFamily: 'dyslexic',

@@ -6,7 +6,11 @@ import { enqueueTask } from './taskQueue';
 
 let commandHandlers = {
   async openBook(command) {
-    commandHandlers = await openSession(command);
+    try {
+      commandHandlers = await openSession(command);
+    } catch (cause) {
+      throw new UnreadableBookError(cause.message, { cause });
+    }
   },
 };
 

@@ -1,6 +1,3 @@
-import { Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
-
-import { decodeBase64 } from '../base64';
 import { sendRequest } from '../bridge';
 import { cacheResults } from './cache';
 
@@ -8,14 +5,13 @@ const BLOCK_SIZE = 64 * 1024;
 const CACHED_BLOCK_COUNT = 16;
 
 /** Gives zip.js the book's bytes. Whole blocks are requested, so that its many small reads share a message. */
-export class BridgeReader extends Reader {
+export class BridgeReader {
   #getBlock = cacheResults(
     offset => this.#requestBlock(offset),
     CACHED_BLOCK_COUNT,
   );
 
   constructor(size) {
-    super();
     this.size = size;
   }
 
@@ -46,6 +42,6 @@ export class BridgeReader extends Reader {
   async #requestBlock(offset) {
     const length = Math.min(BLOCK_SIZE, this.size - offset);
     const { base64 } = await sendRequest('bytesRequested', { offset, length });
-    return decodeBase64(base64);
+    return Uint8Array.fromBase64(base64);
   }
 }

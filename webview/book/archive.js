@@ -1,9 +1,5 @@
-import {
-  BlobWriter,
-  Data64URIWriter,
-  Uint8ArrayWriter,
-  ZipReader,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+// This entry point omits the writer and inflates with the engine's DecompressionStream.
+import { ZipReader } from '@zip.js/zip.js/lib/zip-core-reader.js';
 
 import { UnreadableBookError } from '../errors';
 import { BridgeReader } from './BridgeReader';
@@ -31,7 +27,7 @@ function detectEncoding(bytes) {
   return ENCODING_DECLARATION.exec(prefix)?.[1] ?? 'utf-8';
 }
 
-/** Opens the ZIP of `size` bytes that the app holds. Each `load` function gives null for a missing file. */
+/** Opens the ZIP of `size` bytes that the app holds. A missing file reads as empty. */
 export async function openArchive(size) {
   const zipReader = new ZipReader(new BridgeReader(size), {
     useWebWorkers: false,
@@ -51,9 +47,10 @@ export async function openArchive(size) {
   const rootDirectory = containerPath.slice(0, -CONTAINER_PATH.length);
   const findEntry = path => entries.get(rootDirectory + normalizePath(path));
 
-  async function readEntry(path, writer) {
+  async function readBytes(path) {
+    const entry = findEntry(path);
     try {
-      return (await findEntry(path)?.getData(writer)) ?? null;
+      return new Uint8Array(entry ? await entry.arrayBuffer() : 0);
     } catch (error) {
       throw new UnreadableBookError(
         `Cannot read path=${path}: ${error.message}`,
@@ -63,16 +60,11 @@ export async function openArchive(size) {
 
   return {
     getSize: path => findEntry(path)?.uncompressedSize ?? 0,
-    loadBlob: (path, mediaType) => readEntry(path, new BlobWriter(mediaType)),
-    loadDataUrl: (path, mediaType) =>
-      readEntry(path, new Data64URIWriter(mediaType)),
+    loadBlob: async (path, type) => new Blob([await readBytes(path)], { type }),
     async loadText(path) {
-      const bytes = await readEntry(path, new Uint8ArrayWriter());
+      const bytes = await readBytes(path);
       // White space before the XML declaration is a parse error.
-      return (
-        bytes &&
-        new TextDecoder(detectEncoding(bytes)).decode(bytes).trimStart()
-      );
+      return new TextDecoder(detectEncoding(bytes)).decode(bytes).trimStart();
     },
   };
 }

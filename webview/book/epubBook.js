@@ -48,10 +48,10 @@ function prepareSections(epub) {
 async function readChapter(archive, section, isFixedLayout) {
   if (section.isImage) {
     return createImageChapter(
-      await archive.loadDataUrl(section.id, section.mediaType),
+      await archive.loadBlob(section.id, section.mediaType),
     );
   }
-  const doc = parseChapter((await archive.loadText(section.id)) ?? '');
+  const doc = parseChapter(await archive.loadText(section.id));
   sanitizeChapter(doc);
   expandMathFences(doc);
   if (!isFixedLayout) {

@@ -19,10 +19,22 @@ export function appendElement(parent, tagName, properties) {
   return element;
 }
 
-export function createImageChapter(imageUrl) {
+function readAsDataUrl(blob) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+export async function createImageChapter(imageBlob) {
   const doc = createEmptyChapter();
   doc.body.style.margin = '0';
-  appendElement(doc.body, 'img', { src: imageUrl, alt: '' });
+  appendElement(doc.body, 'img', {
+    src: await readAsDataUrl(imageBlob),
+    alt: '',
+  });
   return doc;
 }
 

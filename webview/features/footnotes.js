@@ -4,7 +4,8 @@ import { BLOCK_SELECTOR, TextIndex } from '../text/TextIndex';
 
 const NOTE_REFERENCE = '[*|type~="noteref"], [role~="doc-noteref"]';
 const BACKLINK = '[*|type~="backlink"], [role~="doc-backlink"]';
-const NOTE_MARKER = /^[[(]?(\d{1,4}|[a-z]|[*†‡§]+)[\])]?$/i;
+// A number, a letter, or asterisks, daggers and section signs, with optional brackets.
+const NOTE_MARKER = /^[[(]?(\d{1,4}|[a-z]|[*\u2020\u2021\u00a7]+)[\])]?$/i;
 
 /** EPUB 2 has no markup for note references, so a raised or bracketed marker is taken as one. */
 function hasNoteMarker(link) {

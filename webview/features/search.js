@@ -1,4 +1,5 @@
 import { sendMessage } from '../bridge';
+import { describePoint } from '../navigation/position';
 import { createQueryMatcher } from '../text/matching';
 import { getTextIndex } from '../text/TextIndex';
 
@@ -30,7 +31,8 @@ function findContext(text, { start, end }) {
   };
 }
 
-export function createSearch({ book, contents, pages }) {
+export function createSearch(session) {
+  const { book } = session;
   let activeSearch = null;
 
   function createResult(index, doc, span) {
@@ -47,11 +49,7 @@ export function createSearch({ book, contents, pages }) {
       ),
       text: prefix + match + cleanText(after),
       matches: [{ start: prefix.length, end: prefix.length + match.length }],
-      chapterLabel:
-        contents.findNeighbors({ index, doc, point }).current?.label ?? null,
-      pageLabel:
-        pages.findNeighbors({ index, doc, point }).current?.label ?? null,
-      progress: book.getProgress(index, point),
+      ...describePoint(session, { index, doc, point }),
     };
   }
 

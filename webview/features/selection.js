@@ -1,10 +1,12 @@
 import { sendMessage } from '../bridge';
+import { describePoint } from '../navigation/position';
 import { getTextIndex } from '../text/TextIndex';
 
 // Dragging a handle fires selectionchange for every character.
 const DEBOUNCE_MILLISECONDS = 100;
 
-export function createSelection({ book, view }) {
+export function createSelection(session) {
+  const { book, view } = session;
   let timeoutId;
   let hasReportedSelection = false;
 
@@ -26,7 +28,7 @@ export function createSelection({ book, view }) {
     return {
       locatorRange: book.createLocator(index, range),
       quote: textIndex.getText(span, '\n'),
-      progress: book.getProgress(index, range),
+      ...describePoint(session, { index, doc, point: range }),
     };
   }
 

@@ -33,11 +33,21 @@ function getExcerpt({ doc, point }) {
   )[0];
 }
 
+/** Returns where a search result or a selection lies in the book. */
+export function describePoint({ book, contents, pages }, location) {
+  return {
+    chapterLabel: contents.findNeighbors(location).current?.label ?? null,
+    pageLabel: pages.findNeighbors(location).current?.label ?? null,
+    progress: book.getProgress(location.index, location.point),
+  };
+}
+
 /** Sends `positionChanged` after every relocation. */
 export function reportPositions({ book, contents, pages, view, navigation }) {
   let progress = null;
+  let isZoomed = false;
 
-  view.events.on('relocate', reason => {
+  function sendPosition(reason) {
     const { location } = view;
     const { index, point, isAtEnd, needsSwipeGesture } = location;
     const { current: chapter, next: nextChapter } =
@@ -60,8 +70,18 @@ export function reportPositions({ book, contents, pages, view, navigation }) {
         excerpt: getExcerpt(location),
         hasPreviousChapter: navigation.findChapter('previous') !== null,
         hasNextChapter: navigation.findChapter('next') !== null,
-        needsSwipeGesture,
+        // On a zoomed page a drag pans.
+        needsSwipeGesture: needsSwipeGesture && !isZoomed,
       },
     });
+  }
+
+  view.events.on('relocate', sendPosition);
+  window.visualViewport.addEventListener('resize', () => {
+    const wasZoomed = isZoomed;
+    isZoomed = window.visualViewport.scale > 1;
+    if (isZoomed !== wasZoomed && view.location) {
+      sendPosition('reflow');
+    }
   });
 }

@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 
 import { getElementLanguage } from '../book/language';
+import { enqueueTask } from '../taskQueue';
 import {
   collapseToStart,
   containsStart,
@@ -119,6 +120,10 @@ export class BookView {
     const viewport = this.#isMoving
       ? null
       : this.layout.describeViewport(relocation);
+    if (!viewport && relocation.reason === 'snap') {
+      // A swipe has left the chapter, and commands must wait until the renderer has loaded the adjacent one.
+      enqueueTask(() => this.layout.renderer.waitUntilUnlocked());
+    }
     if (!viewport || this.#isUnchanged(viewport)) {
       return;
     }

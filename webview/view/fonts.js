@@ -1,5 +1,3 @@
-import { decodeBase64 } from '../base64';
-
 const FONT_STACKS = {
   system: { preferred: 'system-ui', generic: 'sans-serif' },
   serif: { preferred: 'reader-serif', generic: 'serif' },
@@ -19,7 +17,7 @@ const fontFaces = new Map();
 function getFontFace(element) {
   if (!fontFaces.has(element)) {
     const { fontFamily, weight, style, unicodeRange } = element.dataset;
-    const bytes = decodeBase64(element.textContent);
+    const bytes = Uint8Array.fromBase64(element.textContent);
     const { preferred, sizeAdjust } = FONT_STACKS[fontFamily];
     fontFaces.set(
       element,

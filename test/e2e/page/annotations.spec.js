@@ -1,5 +1,5 @@
 import { buildBook, buildChapter } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 const BOOK = buildBook({
   chapters: [

@@ -4,7 +4,7 @@ import {
   buildBook,
   buildSingleChapterBook,
 } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 import { DARK_SETTINGS } from '../../support/reader/readerPage.mjs';
 
 const SIZED_BOOK = buildBook({

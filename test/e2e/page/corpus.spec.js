@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 const { CORPUS_DIRECTORY } = process.env;
 const TURN_COUNT = 3;

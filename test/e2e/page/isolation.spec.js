@@ -9,7 +9,7 @@ import {
   buildChapter,
   buildSingleChapterBook,
 } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 for (const [kind, chapter] of [
   ['an XHTML chapter', { body: SCRIPTED_MARKUP }],

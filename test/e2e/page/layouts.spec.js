@@ -4,7 +4,7 @@ import {
   buildSingleChapterBook,
   listNumbers,
 } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 function repeatParagraph(text) {
   return listNumbers(80)
@@ -158,3 +158,14 @@ for (const [selector, markup] of [
     );
   });
 }
+
+test('leaves drags to a zoomed fixed-layout page', async ({ reader }) => {
+  await reader.openEpub(FIXED_BOOK);
+  const session = await reader.page.context().newCDPSession(reader.page);
+
+  const position = await reader.capturePosition('reflow', () =>
+    session.send('Emulation.setPageScaleFactor', { pageScaleFactor: 2 }),
+  );
+
+  expect(position.needsSwipeGesture).toBe(false);
+});

@@ -2,7 +2,7 @@ import {
   buildBook,
   buildSingleChapterBook,
 } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 async function listenToEnd(reader) {
   const sentences = [];

@@ -11,7 +11,7 @@ import {
   listNumbers,
 } from '../../support/reader/bookContent.mjs';
 import { ChromiumReader } from '../../support/reader/ChromiumReader.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -205,4 +205,21 @@ test('reports an engine without CSS nesting as outdated', async ({ page }) => {
   expect(reader.messages).toMatchObject([
     { type: 'failed', code: 'outdated_webview' },
   ]);
+});
+
+test('opens a book in the oldest supported engines, which lack newer functions', async ({
+  page,
+}) => {
+  const reader = new ChromiumReader(page);
+  await page.addInitScript(() => {
+    delete Map.groupBy;
+    delete Object.groupBy;
+    delete Uint8Array.fromBase64;
+  });
+  await reader.connectBridge();
+  await reader.loadPage();
+
+  await reader.openEpub(buildBook());
+
+  expect(await reader.getVisibleText()).toContain('Paragraph 1 of chapter 1');
 });

@@ -3,7 +3,7 @@ import {
   buildChapter,
   buildSingleChapterBook,
 } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 const getMatchedText = ({ text, matches: [{ start, end }] }) =>
   text.slice(start, end);

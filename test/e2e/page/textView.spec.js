@@ -1,5 +1,5 @@
 import { listNumbers } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 function buildPageTexts(pageCount) {
   return listNumbers(pageCount).map(
@@ -101,7 +101,7 @@ test('draws a note on its quote within its page', async ({ reader }) => {
     annotations: [{ ...selection, id: 'note', colour: 'blue' }],
   });
 
-  expect(selection.locatorRange).toBe('3');
+  expect(selection).toMatchObject({ locatorRange: '3', pageLabel: '3' });
   expect(await reader.listMarkedTexts()).toEqual(['Article 3 begins.']);
 });
 

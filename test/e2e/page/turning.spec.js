@@ -1,5 +1,5 @@
 import { buildBook, buildChapter } from '../../support/reader/bookContent.mjs';
-import { expect, test } from '../../support/reader/fixtures.mjs';
+import { expect, test } from '../../support/reader/fixtures';
 
 const MIDDLE = { href: 'chapter-2.xhtml#p30' };
 const CHAPTER_START = { href: 'chapter-2.xhtml' };

@@ -1,8 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { parsePageMessage } from '../../../src/containers/Reader/viewer/parsePageMessage';
 import { ChromiumReader, PHONE_OPTIONS } from './ChromiumReader.mjs';
 
-/** Adds the fixture `reader`. An uncaught error or a network request in the page fails the test. */
+/** Adds the fixture `reader`. An uncaught error, a network request or a message that the app would reject fails the test. */
 export const test = baseTest.extend({
   // A new browser context costs more than most of these tests, and the page stores nothing.
   sharedReader: [
@@ -22,6 +23,9 @@ export const test = baseTest.extend({
     await provideFixture(reader);
     expect(reader.pageErrors).toEqual([]);
     expect(reader.requestedUrls).toEqual([]);
+    reader.messages.forEach(message =>
+      parsePageMessage(JSON.stringify(message)),
+    );
   },
 });
 
