@@ -39,6 +39,17 @@ describe('reward editor', () => {
     ).toBeOnTheScreen();
   });
 
+  it('saves the selected icon', async () => {
+    const { library } = await renderRewardEditor();
+
+    await pressControl('radio', 'Bag');
+    await pressAndWaitForToast('Save', 'Reward saved');
+
+    expect(await listAdminRows(library, 'rewards')).toMatchObject([
+      { icon: 'bag' },
+    ]);
+  });
+
   it('hides a reward from readers', async () => {
     await renderRewardEditor();
 

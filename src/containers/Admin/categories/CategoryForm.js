@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import ActionHint from '../../../components/ActionHint';
 import FormScreen from '../../../components/FormScreen';
-import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import DestructiveAction from '../editor/DestructiveAction';
 import EditorFooter from '../editor/EditorFooter';
@@ -71,11 +71,7 @@ function CategoryForm({ heading, editor }) {
           onConfirm={deleteCategory}
         />
       )}
-      {hasTitles && (
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {t('errors:category_not_empty')}
-        </Text>
-      )}
+      {hasTitles && <ActionHint>{t('errors:category_not_empty')}</ActionHint>}
     </FormScreen>
   );
 }

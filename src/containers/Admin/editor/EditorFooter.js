@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import ActionHint from '../../../components/ActionHint';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Notice from '../../../components/Notice';
@@ -15,9 +16,9 @@ function FooterMessage({ errors, isOffline, isUploading }) {
   }
   if (isOffline || isUploading) {
     return (
-      <Text variant="caption" color="onSurfaceVariant" isCentered>
+      <ActionHint>
         {isOffline ? t('offline') : t('editor.waitForUpload')}
-      </Text>
+      </ActionHint>
     );
   }
   if (Object.keys(errors).length > 0) {

@@ -4,11 +4,31 @@ import { useTheme } from 'react-native-paper';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import { useLargeText } from '../../../components/useLargeText';
 import { RADIUS, SPACING } from '../../../theme';
 import { joinLabel } from '../../../utils/format';
 import FieldError from './FieldError';
 
 const MAX_FONT_SCALE = 1.6;
+
+/** Lies on the field's border, or above the field when text is large. */
+function FieldLabel({ label, color }) {
+  const { colors } = useTheme();
+  const isFloating = !useLargeText();
+
+  return (
+    <View aria-hidden style={isFloating && styles.labelFrame}>
+      <Text
+        variant="caption"
+        color={color}
+        style={
+          isFloating && [styles.label, { backgroundColor: colors.background }]
+        }>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 /** Looks like a TextField, and opens a sheet or dialog that selects its value. */
 function SelectField({
@@ -28,6 +48,7 @@ function SelectField({
 
   return (
     <View style={styles.container}>
+      {valueLabel && <FieldLabel label={label} color={labelColor} />}
       <Touchable
         label={joinLabel([label, valueLabel])}
         accessibilityHint={error?.message}
@@ -45,17 +66,6 @@ function SelectField({
         </Text>
         <Icon name={icon} color="onSurfaceVariant" />
       </Touchable>
-      {valueLabel && (
-        <View aria-hidden style={styles.labelFrame}>
-          <Text
-            variant="caption"
-            color={labelColor}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.label, { backgroundColor: colors.background }]}>
-            {label}
-          </Text>
-        </View>
-      )}
       <FieldError error={error} />
     </View>
   );
@@ -78,6 +88,7 @@ const styles = StyleSheet.create({
   value: { flex: 1 },
   labelFrame: {
     position: 'absolute',
+    zIndex: 1,
     top: -2,
     start: 10,
     pointerEvents: 'none',

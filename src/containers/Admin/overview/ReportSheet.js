@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native';
 import { format, subMonths } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
+import OnlineButton from '../../../components/OnlineButton';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useToast } from '../../../components/useToast';
 import { useReportActions } from '../../../store/admin/reports';
-import { useIsOffline } from '../../../store/connection';
 import { useNow } from '../../../store/time';
 import { SPACING } from '../../../theme';
 
@@ -19,7 +18,6 @@ function ReportSheet({ onClose }) {
   const { t } = useTranslation('admin');
   const { showMessage } = useToast();
   const { saveUsageReport } = useReportActions();
-  const isOffline = useIsOffline();
   const [monthsAgo, setMonthsAgo] = useState(0);
   const month = subMonths(useNow(), monthsAgo);
   const monthName = format(month, 'MMMM yyyy');
@@ -52,17 +50,12 @@ function ReportSheet({ onClose }) {
           onPress={() => setMonthsAgo(monthsAgo - 1)}
         />
       </Card>
-      <Button
+      <OnlineButton
         icon="tray-arrow-down"
         label={t('report.save')}
-        isDisabled={isOffline}
+        offlineReason={t('report.offline')}
         onPress={saveReport}
       />
-      {isOffline && (
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {t('report.offline')}
-        </Text>
-      )}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import ActionHint from '../../../components/ActionHint';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Notice from '../../../components/Notice';
-import Text from '../../../components/Text';
 import { useConfirm } from '../../../components/useConfirm';
 import { useToast } from '../../../components/useToast';
 import { useRedemptionActions } from '../../../store/admin/redemptions';
@@ -74,11 +74,7 @@ function DecisionButtons({ redemption }) {
           />
         ))}
       </ButtonRow>
-      {isOffline && (
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {t('offline')}
-        </Text>
-      )}
+      {isOffline && <ActionHint>{t('offline')}</ActionHint>}
     </>
   );
 }

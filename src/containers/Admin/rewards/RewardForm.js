@@ -11,19 +11,22 @@ import { REWARD_LIMITS } from '../editor/fieldLimits';
 import { getIntegerRules, getTextRules } from '../editor/fieldRules';
 import SwitchField from '../editor/SwitchField';
 import { useEditorForm } from '../editor/useEditorForm';
+import RewardIconField from './RewardIconField';
 
 const NEW_REWARD = {
   name: '',
   description: '',
+  icon: 'gift',
   cost: '',
   stock: '',
   active: true,
 };
 
-function getFormValues({ name, description, cost, stock, active }) {
+function getFormValues({ name, description, icon, cost, stock, active }) {
   return {
     name,
     description,
+    icon,
     cost: String(cost),
     stock: String(stock),
     active,
@@ -89,6 +92,7 @@ function RewardForm({ heading, editor }) {
           finishPoints: FINISH_POINTS,
         })}
       </Caption>
+      <RewardIconField control={control} />
       <SwitchField
         control={control}
         name="active"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import IconTile from '../../../components/IconTile';
 import { useAdminRewards } from '../../../store/admin/rewards';
+import { REWARD_ICONS } from '../../../utils/rewardIcons';
 import ListScreen from '../ListScreen';
 import SummaryCard from '../SummaryCard';
 
@@ -39,7 +40,13 @@ function RewardListScreen({ navigation }) {
       }
       renderItem={reward => (
         <SummaryCard
-          leading={<IconTile icon="gift" tone="warning" size={52} />}
+          leading={
+            <IconTile
+              icon={REWARD_ICONS[reward.icon]}
+              tone="warning"
+              size={52}
+            />
+          }
           name={reward.name}
           details={[
             t('common:points', { count: reward.cost }),
