@@ -23,7 +23,7 @@ export function createEncryptedFile(
   { key, path, identity, size },
 ) {
   const recordCount = Math.ceil(size / RECORD_SIZE);
-  // ZIP readers request many small ranges of one record in a row.
+  // ZIP readers request many small ranges of one record, often concurrently.
   let cachedRecord = null;
 
   function getAdditionalData(index) {
@@ -80,11 +80,11 @@ export function createEncryptedFile(
     }
   }
 
-  async function readCachedRecord(index) {
+  function readCachedRecord(index) {
     if (cachedRecord?.index !== index) {
-      cachedRecord = { index, plaintext: await readRecord(index) };
+      cachedRecord = { index, plaintextPromise: readRecord(index) };
     }
-    return cachedRecord.plaintext;
+    return cachedRecord.plaintextPromise;
   }
 
   /** Returns fewer than `length` bytes when the range passes the end of the file. */
