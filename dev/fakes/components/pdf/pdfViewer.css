@@ -18,3 +18,8 @@
 .pdf-container.is-paged .pdfViewer .page {
   margin: 0;
 }
+
+/* The preview does not serve pdf.js's annotation icons. */
+.pdf-container .annotationLayer img {
+  display: none;
+}
