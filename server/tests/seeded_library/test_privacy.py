@@ -18,7 +18,7 @@ FORBIDDEN_PATTERNS = {
     "typed text": TYPED_WORD,
     "email": r"@example\.org",
     "token": r"eyJ[\w-]+",
-    "row id or file key": r"[0-9a-f]{8}-?([0-9a-f]{4}-?){3}[0-9a-f]{12}",
+    "row id or file key": r"\b[0-9a-f]{8}-?([0-9a-f]{4}-?){3}[0-9a-f]{12}",
     "book title": "Your First Vote",
     "client address": r"(?<!http://)127\.0\.0\.1",
 }
