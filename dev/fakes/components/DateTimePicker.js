@@ -60,8 +60,12 @@ function DateDialog({ onSelect, onDismiss, ...props }) {
     <dialog ref={dialog} onClose={handleClose} style={styles.dialog}>
       <DateInput {...props} value={date} onSelect={setDate} />
       <form method="dialog" style={styles.actions}>
-        <button value="dismissed">Cancel</button>
-        <button value="set">OK</button>
+        <button value="dismissed" style={styles.action}>
+          Cancel
+        </button>
+        <button value="set" style={styles.action}>
+          OK
+        </button>
       </form>
     </dialog>
   );
@@ -93,6 +97,12 @@ const styles = {
     font: '17px -apple-system, Roboto, sans-serif',
   },
   dialog: { padding: 24, border: 0, borderRadius: 28 },
+  action: {
+    padding: '0 12px',
+    border: 0,
+    background: 'none',
+    font: '500 14px Roboto, sans-serif',
+  },
   actions: {
     display: 'flex',
     justifyContent: 'end',
