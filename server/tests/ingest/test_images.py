@@ -46,10 +46,14 @@ def test_applies_and_drops_exif_data(upload_cover, client):
     assert (image.size, dict(image.getexif())) == ((60, 90), {})
 
 
-def test_transparency_becomes_white(upload_cover, client):
-    response = upload_cover(build_image(mode="RGBA", color=(0, 0, 0, 0)))
+@pytest.mark.parametrize(
+    ("mode", "color", "expected"),
+    [("RGBA", (0, 0, 0, 0), (255, 255, 255)), ("I;16", 32768, (128, 128, 128))],
+)
+def test_converts_to_opaque_rgb(upload_cover, client, mode, color, expected):
+    response = upload_cover(build_image(mode=mode, color=color))
 
-    assert download_image(client, response).getpixel((0, 0)) == (255, 255, 255)
+    assert download_image(client, response).getpixel((0, 0)) == expected
 
 
 def test_replacement_removes_the_previous_image(settings, upload_cover):

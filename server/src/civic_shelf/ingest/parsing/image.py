@@ -20,6 +20,9 @@ def decode_image(data: bytes) -> Image.Image:
     image = open_image(data)
     image.draft("RGB", (MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
     ImageOps.exif_transpose(image, in_place=True)
+    if image.mode == "I;16":
+        # Image.convert clips 16-bit values to white instead of scaling them.
+        image = image.point(lambda value: value / 256)
     if image.mode not in ("RGB", "RGBA"):
         image = image.convert("RGBA" if image.has_transparency_data else "RGB")
     if image.mode == "RGBA":
