@@ -98,6 +98,7 @@ export function createListening({ book, view, marks }) {
 
   function markSentence(sentence) {
     markedSentence = sentence;
+    marks.setGroup('passage', []);
     marks.setGroup('sentence', sentence ? [sentence] : []);
   }
 

@@ -69,7 +69,18 @@ function selectRenderedContent(node, offset) {
   return isRendered ? range : null;
 }
 
-/** Returns the first displayed text or image at or after the start of `range`, or null. */
+function findLastRenderedContent(walker) {
+  let content = null;
+  while (walker.nextNode()) {
+    content = selectRenderedContent(walker.currentNode, 0) ?? content;
+  }
+  return content;
+}
+
+/**
+ * Returns the first displayed text or image at or after the start of `range`, or null.
+ * The end of the body, which the renderer reports for a blank last page, gives the last one.
+ */
 export function findRenderedContent(range) {
   // Text that is scrolled out of a wide table has the coordinates of a later page.
   const wideContent = findWideContent(getStartElement(range));
@@ -79,6 +90,12 @@ export function findRenderedContent(range) {
   const { startContainer, startOffset } = range;
   const doc = startContainer.ownerDocument;
   const walker = doc.createTreeWalker(doc.body);
+  if (
+    startContainer === doc.body &&
+    startOffset === doc.body.childNodes.length
+  ) {
+    return findLastRenderedContent(walker);
+  }
   walker.currentNode = startContainer.childNodes[startOffset] ?? startContainer;
   let content = selectRenderedContent(
     walker.currentNode,

@@ -75,6 +75,7 @@ pre {
   white-space: pre-wrap !important;
 }
 
+canvas,
 table {
   max-width: 100% !important;
 }

@@ -22,6 +22,12 @@ h6 {
   break-after: avoid;
 }
 
+div,
+p,
+section {
+  max-inline-size: 100%;
+}
+
 blockquote,
 figure,
 dd {

@@ -18,6 +18,22 @@ const OVERRIDDEN_PROPERTIES = [
   'line-height',
   'filter',
 ];
+const INDENT_PROPERTIES = ['margin-left', 'margin-right', 'text-indent'];
+const LENGTH_OF_TWO_OR_MORE = /^-?([2-9]|\d{2,})(\.\d+)?[a-z]+$/;
+
+/** An indent that suits a desktop can leave no room for the text on a phone. */
+function limitIndents(style) {
+  for (const property of INDENT_PROPERTIES) {
+    const value = style.getPropertyValue(property);
+    if (LENGTH_OF_TWO_OR_MORE.test(value)) {
+      style.setProperty(
+        property,
+        `clamp(-15%, ${value}, 15%)`,
+        style.getPropertyPriority(property),
+      );
+    }
+  }
+}
 
 function scaleLengths(value) {
   return value.replace(
@@ -41,6 +57,7 @@ function adaptDeclarations(style) {
   if (style.textAlign === 'justify') {
     style.textAlign = 'start';
   }
+  limitIndents(style);
   REMOVED_PROPERTIES.forEach(property => style.removeProperty(property));
   for (const property of OVERRIDDEN_PROPERTIES) {
     if (style.getPropertyPriority(property)) {

@@ -141,6 +141,19 @@ test("evaluates the book's media queries against the screen", async ({
   await expect(reader.frame.locator('p')).toHaveCSS('padding-left', '0px');
 });
 
+for (const style of ['margin-left: 30em', 'width: 900px']) {
+  test(`fits a paragraph with ${style} to the screen`, async ({ reader }) => {
+    await reader.openEpub(
+      buildSingleChapterBook(`<p style="${style}">Text</p>`),
+    );
+
+    const { width } = await reader.frame.locator('p').boundingBox();
+
+    expect(width).toBeGreaterThan(250);
+    expect(width).toBeLessThan(390);
+  });
+}
+
 test('keeps paragraph 50 visible through size, rotation and mode changes', async ({
   reader,
 }) => {

@@ -1,4 +1,8 @@
-import { buildBook, buildChapter } from '../../support/reader/bookContent.mjs';
+import {
+  buildBitmap,
+  buildBook,
+  buildChapter,
+} from '../../support/reader/bookContent.mjs';
 import { expect, test } from '../../support/reader/fixtures';
 
 const MIDDLE = { href: 'chapter-2.xhtml#p30' };
@@ -73,7 +77,7 @@ test.describe('paged mode', () => {
     ).toBeInViewport();
   });
 
-  test('reports one move for a swipe into the next chapter', async ({
+  test('does not report the blank page between chapters during a swipe', async ({
     reader,
   }) => {
     await reader.openEpub(
@@ -86,6 +90,33 @@ test.describe('paged mode', () => {
 
     expect(position.excerpt).toMatch(/^Chapter 2/);
   });
+
+  for (const [kind, markup] of [
+    [
+      'an image wider than the page',
+      '<img src="wide.bmp" alt="" style="display: block; min-width: 400px; break-before: column; break-after: column"/><p>End</p>',
+    ],
+    ['a blank last page', '<hr style="border: 0; margin: 0; height: 1600px"/>'],
+  ]) {
+    test(`keeps the position near ${kind}`, async ({ reader }) => {
+      const chapters = [
+        { body: buildChapter(1).body + markup },
+        buildChapter(2),
+      ];
+      const book = buildBook({
+        chapters,
+        files: { 'wide.bmp': buildBitmap(400) },
+      });
+      const start = await reader.openEpub(book, {
+        target: { href: 'chapter-1.xhtml#p60' },
+      });
+
+      const { locator } = await reader.turnPage();
+      const position = await reader.goTo({ locator });
+
+      expect(position.progress).toBeGreaterThanOrEqual(start.progress);
+    });
+  }
 
   test('performs every turn of a rapid sequence', async ({ reader }) => {
     await reader.openEpub(buildBook());
