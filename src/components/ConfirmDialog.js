@@ -7,6 +7,7 @@ import Card from './Card';
 import Overlay from './Overlay';
 import OverlayTitle from './OverlayTitle';
 import Text from './Text';
+import { useShortWindow } from './useShortWindow';
 
 function ConfirmDialog({
   title,
@@ -18,6 +19,7 @@ function ConfirmDialog({
   onClose,
 }) {
   const { t } = useTranslation();
+  const isShortWindow = useShortWindow();
 
   async function handleConfirm() {
     try {
@@ -30,23 +32,25 @@ function ConfirmDialog({
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.centered}>
-        <Card style={styles.card}>
-          <ScrollView contentContainerStyle={styles.content}>
+        <Card style={[styles.card, isShortWindow && styles.wideCard]}>
+          <ScrollView
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}>
             <OverlayTitle title={title} />
             <Text color="onSurfaceVariant">{message}</Text>
-            <View style={styles.actions}>
-              <Button
-                mode={isDestructive ? 'danger' : 'filled'}
-                label={confirmLabel}
-                onPress={handleConfirm}
-              />
-              <Button
-                mode="text"
-                label={cancelLabel ?? t('cancel')}
-                onPress={onClose}
-              />
-            </View>
           </ScrollView>
+          <View style={[styles.actions, isShortWindow && styles.actionRow]}>
+            <Button
+              mode={isDestructive ? 'danger' : 'filled'}
+              label={confirmLabel}
+              onPress={handleConfirm}
+            />
+            <Button
+              mode="text"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onClose}
+            />
+          </View>
         </Card>
       </View>
     </Overlay>
@@ -69,8 +73,17 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },
+  wideCard: { maxWidth: 520 },
+  // Yoga would grow the scroll view to the card's maxHeight.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, padding: 24, paddingBottom: SPACING.md },
-  actions: { gap: SPACING.xs, marginTop: SPACING.md },
+  actions: {
+    gap: SPACING.xs,
+    paddingHorizontal: 24,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  actionRow: { flexDirection: 'row-reverse', paddingBottom: SPACING.xl },
 });
 
 export default ConfirmDialog;

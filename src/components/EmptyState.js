@@ -5,6 +5,7 @@ import Button from './Button';
 import ShelfArtwork from './ShelfArtwork';
 import Text from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useShortWindow } from './useShortWindow';
 
 function EmptyState({
   icon = 'plus',
@@ -14,11 +15,12 @@ function EmptyState({
   onAction,
   children,
 }) {
+  const isShortWindow = useShortWindow();
   useAnnouncement(title);
 
   return (
     <View style={styles.container}>
-      <ShelfArtwork icon={icon} />
+      {!isShortWindow && <ShelfArtwork icon={icon} style={styles.artwork} />}
       <Text role="heading" variant="pageTitle" isCentered style={styles.title}>
         {title}
       </Text>
@@ -42,11 +44,11 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingTop: 64,
     paddingBottom: SPACING.xxl,
   },
+  artwork: { marginTop: 64 },
   title: { marginTop: SPACING.lg },
-  action: { marginTop: SPACING.md },
+  action: { minWidth: 140, marginTop: SPACING.md },
 });
 
 export default EmptyState;

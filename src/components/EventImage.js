@@ -5,6 +5,7 @@ import { useServices } from '../ServicesContext';
 import { getCoverColor, getStableIndex } from '../utils/coverColor';
 import { getImageUrl } from '../utils/imageUrl';
 import Icon from './Icon';
+import { useShortWindow } from './useShortWindow';
 
 const ARTWORK_ICONS = ['vote', 'school', 'scale-balance', 'bank', 'forum'];
 
@@ -12,6 +13,7 @@ const ARTWORK_ICONS = ['vote', 'school', 'scale-balance', 'bank', 'forum'];
 function EventImage({ event, style }) {
   const { colors } = useTheme();
   const { CachedImage, config } = useServices();
+  const isShortWindow = useShortWindow();
   const circleStyle = [
     styles.circle,
     { backgroundColor: colors.onHeroContainer },
@@ -24,6 +26,7 @@ function EventImage({ event, style }) {
         styles.artwork,
         { backgroundColor: getCoverColor(event.id) },
         style,
+        isShortWindow && styles.short,
       ]}>
       <View style={[circleStyle, styles.largeCircle]} />
       <View style={[circleStyle, styles.smallCircle]} />
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  short: { aspectRatio: 5 },
   icon: { marginEnd: '12%' },
   circle: {
     position: 'absolute',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../ServicesContext';
@@ -13,6 +14,7 @@ const FIELD_CLEARANCE = 56;
 
 /** A Screen whose focused field and footer stay above the keyboard. */
 function FormScreen({ title, actions, footer, children }) {
+  const { t } = useTranslation();
   const { KeyboardAwareScrollView, KeyboardStickyView } = useServices();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
@@ -20,7 +22,10 @@ function FormScreen({ title, actions, footer, children }) {
 
   return (
     <View style={styles.fill}>
-      <Screen title={title} actions={actions}>
+      <Screen
+        title={title}
+        actions={actions}
+        offlineMessage={t('offline.form')}>
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"

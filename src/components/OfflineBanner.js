@@ -7,7 +7,7 @@ import Notice from './Notice';
 import { OfflineContext } from './OfflineContext';
 import { useLargeText } from './useLargeText';
 
-function OfflineBanner() {
+function OfflineBanner({ message }) {
   const { t } = useTranslation();
   const isOffline = useContext(OfflineContext);
   const isLargeText = useLargeText();
@@ -19,7 +19,9 @@ function OfflineBanner() {
     <Notice
       tone="neutral"
       icon="cloud-off-outline"
-      message={isLargeText ? t('offline.title') : t('offline.banner')}
+      message={
+        isLargeText ? t('offline.title') : (message ?? t('offline.banner'))
+      }
       style={styles.banner}
     />
   );

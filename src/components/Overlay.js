@@ -38,6 +38,8 @@ function Overlay({ label, isBackdropClear, onClose, children }) {
       <View
         role="dialog"
         aria-modal
+        // React Native's View ignores aria-modal.
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}>

@@ -6,7 +6,7 @@ import ErrorState from './ErrorState';
 import ScrollContent from './ScrollContent';
 import SkeletonCards from './SkeletonCards';
 
-function RowError({ query }) {
+function RowError({ query, notFound }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -20,18 +20,27 @@ function RowError({ query }) {
       message={t('notFound.message')}
       actionLabel={t('notFound.action')}
       onAction={() => navigation.goBack()}
+      {...notFound}
     />
   );
 }
 
-/** Calls `children` with the query's data, or shows its loading or error state. */
-function QueryContent({ query, skeleton = <SkeletonCards />, children }) {
+/**
+ * Calls `children` with the query's data, or shows its loading or error state.
+ * `notFound` overrides the EmptyState props of a row that no longer exists.
+ */
+function QueryContent({
+  query,
+  skeleton = <SkeletonCards />,
+  notFound,
+  children,
+}) {
   if (query.data) {
     return children(query.data);
   }
   return (
     <ScrollContent>
-      {query.error ? <RowError query={query} /> : skeleton}
+      {query.error ? <RowError query={query} notFound={notFound} /> : skeleton}
     </ScrollContent>
   );
 }

@@ -8,12 +8,11 @@ import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 
 function Screen({
-  title,
-  isTabRoot,
-  actions,
   headerColor = 'background',
+  offlineMessage,
   footer,
   children,
+  ...headerProps
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -28,8 +27,8 @@ function Screen({
           backgroundColor: colors[headerColor],
         }}>
         <ContentColumn>
-          <ScreenHeader title={title} isTabRoot={isTabRoot} actions={actions} />
-          <OfflineBanner />
+          <ScreenHeader {...headerProps} />
+          <OfflineBanner message={offlineMessage} />
         </ContentColumn>
       </View>
       <View style={[styles.fill, sidePadding]}>{children}</View>

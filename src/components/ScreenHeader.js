@@ -6,7 +6,7 @@ import { SPACING } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
-function ScreenHeader({ title, isTabRoot, actions }) {
+function ScreenHeader({ title, titleLineCount = 2, isTabRoot, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,7 +25,7 @@ function ScreenHeader({ title, isTabRoot, actions }) {
             role="heading"
             variant={isTabRoot ? 'screenTitle' : 'heading'}
             maxFontSizeMultiplier={1.3}
-            numberOfLines={2}>
+            numberOfLines={titleLineCount}>
             {title}
           </Text>
         )}

@@ -4,17 +4,17 @@ import { SPACING } from '../theme';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
-function ScrollContent({ ref, onRefresh, children }) {
+function ScrollContent({ onRefresh, children, ...scrollViewProps }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, contentPadding]}>
+      contentContainerStyle={[styles.content, contentPadding]}
+      {...scrollViewProps}>
       {children}
     </ScrollView>
   );

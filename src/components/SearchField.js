@@ -6,12 +6,14 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { useLargeText } from './useLargeText';
 
 const MAX_QUERY_LENGTH = 200;
 
 function SearchField({ label, value, onChange, isInSheet, ...inputProps }) {
   const { t } = useTranslation();
   const { colors, fonts, borderWidth, isHighContrast } = useTheme();
+  const isLargeText = useLargeText();
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
   return (
@@ -25,12 +27,13 @@ function SearchField({ label, value, onChange, isInSheet, ...inputProps }) {
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('search') : label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
+        numberOfLines={1}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -8,7 +8,7 @@ import Text from './Text';
 function SectionHeader({ title, actionLabel, onAction }) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       {onAction && (
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     marginBottom: -SPACING.sm,
   },
+  title: { marginVertical: SPACING.xs },
   action: { marginHorizontal: -SPACING.md },
 });
 

@@ -64,9 +64,10 @@ function Sheet({
   const hasOpenedRef = useRef(false);
 
   function handleIndexChange(index) {
-    if (index >= 0 && !hasOpenedRef.current) {
+    if (onOpen && index >= 0 && !hasOpenedRef.current) {
       hasOpenedRef.current = true;
-      onOpen?.();
+      // With reduced motion the index changes before the sheet has moved.
+      requestAnimationFrame(() => onOpen());
     }
   }
 

@@ -5,11 +5,11 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { RADIUS } from '../theme';
 import Icon from './Icon';
 
-function ShelfArtwork({ icon }) {
+function ShelfArtwork({ icon, style }) {
   const { colors, borderWidth } = useTheme();
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={style}>
       <Svg width={160} height={140} viewBox="0 0 160 140">
         <Circle cx={80} cy={70} r={70} fill={colors.surfaceVariant} />
         <Rect

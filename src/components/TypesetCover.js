@@ -3,12 +3,26 @@ import { useTheme } from 'react-native-paper';
 
 import Text from './Text';
 
-const FONT_SIZE_RATIO = 0.135;
+const MAX_FONT_SIZE_RATIO = 0.135;
+const MIN_FONT_SIZE_RATIO = 0.085;
+// The font size, as a share of the width, at which one character fills a line.
+const SINGLE_CHARACTER_RATIO = 1.26;
+// Scripts from Thai onwards in Unicode mostly wrap without spaces.
+const WORD_SEPARATOR_PATTERN = /[\s\u0e00-\uffff-]/;
+
+/** Returns the largest ratio at which the longest word fits on one line. */
+function getFontSizeRatio(text) {
+  const wordLengths = text
+    .split(WORD_SEPARATOR_PATTERN)
+    .map(word => word.length);
+  const ratio = SINGLE_CHARACTER_RATIO / Math.max(...wordLengths);
+  return Math.min(Math.max(ratio, MIN_FONT_SIZE_RATIO), MAX_FONT_SIZE_RATIO);
+}
 
 /** Cover artwork made from a title; every measure is a share of `width`. */
 function TypesetCover({ text, color, width, align = 'left' }) {
   const { colors } = useTheme();
-  const fontSize = width * FONT_SIZE_RATIO;
+  const fontSize = width * getFontSizeRatio(text);
 
   return (
     <View

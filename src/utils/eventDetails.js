@@ -1,4 +1,6 @@
-import { format, isAfter, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isAfter } from 'date-fns/isAfter';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatShortDate, formatTime } from './format';
 

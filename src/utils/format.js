@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MIN_DISPLAYED_MEGABYTES = 0.1;

@@ -56,7 +56,7 @@ function WelcomeArtwork() {
 }
 
 const styles = StyleSheet.create({
-  artwork: { alignItems: 'center' },
+  artwork: { alignItems: 'center', marginBottom: 40 },
   side: { position: 'absolute', bottom: 2 },
 });
 

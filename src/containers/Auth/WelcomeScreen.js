@@ -7,6 +7,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import ContentColumn from '../../components/ContentColumn';
 import Text from '../../components/Text';
+import { useLargeText } from '../../components/useLargeText';
+import { useShortWindow } from '../../components/useShortWindow';
 import { SPACING } from '../../theme';
 import Logo from './Logo';
 import WelcomeArtwork from './WelcomeArtwork';
@@ -15,6 +17,8 @@ function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const isFocused = useIsFocused();
+  const isShortWindow = useShortWindow();
+  const isLargeText = useLargeText();
 
   return (
     <SafeAreaView
@@ -34,30 +38,26 @@ function WelcomeScreen({ navigation }) {
             </View>
           </View>
           <View style={styles.introduction}>
-            <WelcomeArtwork />
-            <Text
-              role="heading"
-              variant="display"
-              color="onHeroContainer"
-              style={styles.headline}>
+            {!isShortWindow && !isLargeText && <WelcomeArtwork />}
+            <Text role="heading" variant="display" color="onHeroContainer">
               {t('welcome.headline')}
             </Text>
             <Text color="onHeroContainer">{t('welcome.message')}</Text>
           </View>
-          <View style={styles.actions}>
-            <Button
-              mode="accent"
-              label={t('signUp.title')}
-              onPress={() => navigation.navigate('SignUp')}
-            />
-            <Button
-              mode="outlinedOnHero"
-              label={t('signIn.title')}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </View>
         </ContentColumn>
       </ScrollView>
+      <ContentColumn style={styles.actions}>
+        <Button
+          mode="accent"
+          label={t('signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          mode="outlinedOnHero"
+          label={t('signIn.title')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </ContentColumn>
     </SafeAreaView>
   );
 }
@@ -73,8 +73,11 @@ const styles = StyleSheet.create({
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
-  headline: { marginTop: 40 },
-  actions: { gap: SPACING.md },
+  actions: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.md,
+  },
 });
 
 export default WelcomeScreen;

@@ -2,16 +2,53 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import BookCover from '../../components/BookCover';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACING } from '../../theme';
-import { joinDetails } from '../../utils/format';
 
 const VISIBLE_BACKDROP_HEIGHT = 162;
+const MAX_LARGE_TITLE_LENGTH = 60;
 
-function BookHeading({ title }) {
+function Credits({ title, isCentered }) {
+  const publisher = title.publisher === title.author ? null : title.publisher;
+  const isLong = title.title.length > MAX_LARGE_TITLE_LENGTH;
+
+  return (
+    <>
+      <Text
+        role="heading"
+        variant={isLong ? 'heading' : 'pageTitle'}
+        isCentered={isCentered}>
+        {title.title}
+      </Text>
+      {Boolean(title.author) && (
+        <Text variant="label" color="onSurfaceVariant" isCentered={isCentered}>
+          {title.author}
+        </Text>
+      )}
+      {Boolean(publisher) && (
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          isCentered={isCentered}>
+          {publisher}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function BookHeading({ title, isCompact }) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const publisher = title.publisher === title.author ? null : title.publisher;
+
+  if (isCompact) {
+    return (
+      <Row leading={<BookCover title={title} width={88} />}>
+        <Credits title={title} />
+      </Row>
+    );
+  }
 
   // The backdrop extends above the content, where iOS overscroll reveals it.
   const backdropStyle = {
@@ -25,12 +62,7 @@ function BookHeading({ title }) {
     <View style={styles.heading}>
       <View style={[styles.backdrop, backdropStyle]} />
       <BookCover title={title} width={140} style={styles.cover} />
-      <Text role="heading" variant="pageTitle" isCentered>
-        {title.title}
-      </Text>
-      <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-        {joinDetails([title.author, publisher])}
-      </Text>
+      <Credits title={title} isCentered />
     </View>
   );
 }

@@ -35,7 +35,7 @@ function FilterChips({ filters, onChange }) {
   };
 
   return (
-    <ChipRow role="group" label={t('filters.title')} isWrapped>
+    <ChipRow role="group" label={t('filters.title')}>
       <Chip
         role="checkbox"
         label={t('filters.available')}

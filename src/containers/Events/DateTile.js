@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTheme } from 'react-native-paper';
 
 import Text from '../../components/Text';

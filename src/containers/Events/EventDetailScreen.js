@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 
 import EventImage from '../../components/EventImage';
 import IconTile from '../../components/IconTile';
-import MenuRow from '../../components/MenuRow';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import Row from '../../components/Row';
@@ -14,6 +13,8 @@ import ScrollContent from '../../components/ScrollContent';
 import Skeleton from '../../components/Skeleton';
 import SkeletonBlock from '../../components/SkeletonBlock';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { useToast } from '../../components/useToast';
 import { useServices } from '../../ServicesContext';
 import { useEvent } from '../../store/events';
 import { useNow } from '../../store/time';
@@ -23,6 +24,7 @@ import {
   describeEventVenue,
   listEventLinks,
 } from '../../utils/eventDetails';
+import { joinLabel } from '../../utils/format';
 import { getParagraphAlignment } from '../../utils/textDirection';
 import CalendarButton from './CalendarButton';
 
@@ -52,6 +54,7 @@ function EventSkeleton() {
 function EventDetailScreen({ route }) {
   const { t } = useTranslation('events');
   const { links } = useServices();
+  const { showError } = useToast();
   const now = useNow();
   const query = useEvent(route.params.eventId);
   const isUpcoming = query.data && isAfter(query.data.endsAt, now);
@@ -62,7 +65,14 @@ function EventDetailScreen({ route }) {
       footer={
         isUpcoming && <CalendarButton key={query.data.id} event={query.data} />
       }>
-      <QueryContent query={query} skeleton={<EventSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<EventSkeleton />}
+        notFound={{
+          icon: 'calendar-remove-outline',
+          title: t('notFound.title'),
+          message: t('notFound.message'),
+        }}>
         {event => (
           <ScrollContent onRefresh={query.refetch}>
             <EventImage event={event} style={styles.image} />
@@ -81,13 +91,17 @@ function EventDetailScreen({ route }) {
                 <DetailRow {...describeEventVenue(event, t)} />
               )}
               {listEventLinks(event).map(url => (
-                <MenuRow
+                <Touchable
                   key={url}
-                  icon="open-in-new"
-                  label={t('openLink')}
-                  value={url}
-                  onPress={() => links.openUrl(url)}
-                />
+                  role="link"
+                  label={joinLabel([t('openLink'), url])}
+                  onPress={() => links.openUrl(url).catch(showError)}>
+                  <DetailRow
+                    icon="open-in-new"
+                    label={t('openLink')}
+                    detail={url}
+                  />
+                </Touchable>
               ))}
             </RowGroup>
             <Text

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { useTranslation } from 'react-i18next';
 
 import Carousel from '../../components/Carousel';
 import SectionHeader from '../../components/SectionHeader';
+import Skeleton from '../../components/Skeleton';
 import SkeletonBlock from '../../components/SkeletonBlock';
 import { useReadingProgress } from '../../store/readingState';
 import { RADIUS } from '../../theme';
@@ -27,7 +28,11 @@ function CurrentLoans({ query }) {
   const progressByTitleId = useReadingProgress();
 
   if (query.isLoading) {
-    return <SkeletonBlock height={164} radius={RADIUS.card} />;
+    return (
+      <Skeleton>
+        <SkeletonBlock height={164} radius={RADIUS.card} />
+      </Skeleton>
+    );
   }
   if (query.items.length === 0) {
     return null;
@@ -37,6 +42,14 @@ function CurrentLoans({ query }) {
   const otherLoans = query.items.filter(loan => loan !== latestLoan);
   const openReader = loan =>
     navigation.navigate('Reader', { titleId: loan.titleId });
+  const tiles = otherLoans.map(loan => (
+    <LoanTile
+      key={loan.id}
+      loan={loan}
+      isFullWidth={otherLoans.length === 1}
+      onPress={() => openReader(loan)}
+    />
+  ));
 
   return (
     <>
@@ -52,15 +65,7 @@ function CurrentLoans({ query }) {
             actionLabel={t('common:tabs.ShelfTab')}
             onAction={() => navigation.navigate(...getShelfRoute('loans'))}
           />
-          <Carousel>
-            {otherLoans.map(loan => (
-              <LoanTile
-                key={loan.id}
-                loan={loan}
-                onPress={() => openReader(loan)}
-              />
-            ))}
-          </Carousel>
+          {tiles.length === 1 ? tiles : <Carousel>{tiles}</Carousel>}
         </>
       )}
     </>

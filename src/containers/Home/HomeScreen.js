@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useScrollToTop } from '@react-navigation/native';
-import { getHours } from 'date-fns';
+import { getHours } from 'date-fns/getHours';
 import { useTranslation } from 'react-i18next';
 
 import PointsPill from '../../components/PointsPill';

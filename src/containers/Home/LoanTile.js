@@ -10,7 +10,7 @@ import { useNow } from '../../store/time';
 import { describeDueDate } from '../../utils/dueDate';
 import { joinLabel } from '../../utils/format';
 
-function LoanTile({ loan, onPress }) {
+function LoanTile({ loan, isFullWidth, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
   const dueDate = describeDueDate(loan.dueAt, now, t);
@@ -19,7 +19,7 @@ function LoanTile({ loan, onPress }) {
     <Card
       label={joinLabel([t('lending:read'), loan.title.title, dueDate.label])}
       onPress={onPress}
-      style={styles.tile}>
+      style={[styles.tile, !isFullWidth && styles.inCarousel]}>
       <Row leading={<BookCover title={loan.title} width={40} />}>
         <Text variant="bookTitle" numberOfLines={2}>
           {loan.title.title}
@@ -31,7 +31,8 @@ function LoanTile({ loan, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 252, justifyContent: 'center', padding: 10 },
+  tile: { justifyContent: 'center', padding: 10 },
+  inCarousel: { width: 252 },
 });
 
 export default LoanTile;

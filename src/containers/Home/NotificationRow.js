@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -36,7 +36,7 @@ function NotificationRow({ notification, onPress }) {
       <Row align="flex-start" leading={<IconTile {...TILES[type]} />}>
         <View style={styles.heading}>
           <Text variant="label">{title}</Text>
-          {unreadLabel && <Badge tone="warning" label={unreadLabel} />}
+          {unreadLabel && <Icon name="circle" size={12} color="error" />}
         </View>
         <Text variant="bodySmall">{body}</Text>
         <Text variant="caption" color="onSurfaceVariant">
@@ -50,7 +50,6 @@ function NotificationRow({ notification, onPress }) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,

@@ -17,7 +17,10 @@ function AccountSummary({ user, onEdit }) {
       {!isLargeText && <IconTile isRound text={initial} size={52} />}
       <View accessible style={styles.texts}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.6}>
           {user.email}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { isBefore } from 'date-fns';
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 
 import { useLargeText } from '../../components/useLargeText';

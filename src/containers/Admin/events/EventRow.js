@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../../store/time';

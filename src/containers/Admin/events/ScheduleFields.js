@@ -1,6 +1,8 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { addMilliseconds, differenceInMilliseconds, isBefore } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isBefore } from 'date-fns/isBefore';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

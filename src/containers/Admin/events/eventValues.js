@@ -1,4 +1,7 @@
-import { addHours, addWeeks, isAfter, startOfHour } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
+import { isAfter } from 'date-fns/isAfter';
+import { startOfHour } from 'date-fns/startOfHour';
 
 const DEFAULT_DURATION_HOURS = 2;
 

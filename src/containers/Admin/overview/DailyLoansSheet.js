@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
 import RowGroup from '../../../components/RowGroup';
