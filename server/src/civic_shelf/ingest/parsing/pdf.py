@@ -8,6 +8,7 @@ from PIL import Image
 from civic_shelf.ingest.limits import MAX_PAGE_COUNT
 from civic_shelf.ingest.parsing.image import MAX_IMAGE_SIDE, write_image
 from civic_shelf.ingest.parsing.pages import write_pages
+from civic_shelf.ingest.parsing.pdf_clusters import read_page_text
 from civic_shelf.ingest.parsing.pdf_metadata import read_metadata
 from civic_shelf.ingest.parsing.pdf_text import split_paragraphs
 from civic_shelf.ingest.parsing.protocol import BookMetadata, ParsedPage, ParseError
@@ -65,7 +66,7 @@ def render_page(page: pypdfium2.PdfPage) -> Image.Image:
 def extract_pages(document: pypdfium2.PdfDocument) -> Iterator[ParsedPage]:
     for page_number, page in enumerate(document, start=1):
         with closing(page):
-            paragraphs = split_paragraphs(page.get_textpage().get_text_range())
+            paragraphs = split_paragraphs(read_page_text(page))
         yield ParsedPage(f"Page {page_number}", paragraphs, [str(page_number)] * len(paragraphs))
 
 
