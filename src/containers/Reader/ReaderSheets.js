@@ -52,7 +52,13 @@ function ReaderSheets({ sheet, onChange }) {
     case 'menu':
       return <MenuSheet onOpenSheet={onChange} onClose={closeSheet} />;
     case 'note':
-      return <NoteSheet annotation={sheet.annotation} onClose={closeSheet} />;
+      return (
+        <NoteSheet
+          annotation={sheet.annotation}
+          isNew={sheet.isNew}
+          onClose={closeSheet}
+        />
+      );
     case 'citation':
       return (
         <CitationSheet

@@ -6,6 +6,8 @@ import { expectLastCommand, renderReader } from '../../support/renderReader';
 const SELECTION = {
   locatorRange: 'epubcfi(/6/2!/4/2,/1:0,/1:12)',
   quote: 'Every ballot',
+  chapterLabel: 'Chapter 1',
+  pageLabel: '1',
   progress: 0.1,
 };
 const NOTE = 'Ask the class';

@@ -46,6 +46,13 @@ export class ReaderDriver {
     await expect(this.slider).toBeAttached();
   }
 
+  /** Goes back through Book Detail to Home. */
+  async closeBook() {
+    await this.pressButton('Back');
+    await expect(this.slider).not.toBeAttached();
+    await this.pressButton('Back');
+  }
+
   /** Opens the last book read, from Home. */
   async continueReading() {
     await this.page.getByRole('button', { name: 'Continue reading' }).click();

@@ -34,7 +34,7 @@ function Annotations({ onOpenSheet }) {
       setSelection(null);
       channel.sendCommand('clearSelection');
       if (opensNote) {
-        onOpenSheet({ name: 'note', annotation });
+        onOpenSheet({ name: 'note', annotation, isNew: true });
       }
     },
   );

@@ -16,11 +16,17 @@ import { useNoteForm } from './useNoteForm';
 // The server's limit.
 const MAX_NOTE_LENGTH = 10000;
 
-function NoteSheet({ annotation, onClose }) {
+function NoteSheet({ annotation, isNew, onClose }) {
   const { t } = useTranslation('reader');
   const confirm = useConfirm();
-  const { control, hasNote, saveNote, saveColour, deleteAnnotation } =
-    useNoteForm(annotation);
+  const {
+    control,
+    hasNote,
+    focusNote,
+    saveNote,
+    saveColour,
+    deleteAnnotation,
+  } = useNoteForm(annotation);
   const [colour, setColour] = useState(annotation.colour);
   const [failedSaveCount, setFailedSaveCount] = useState(0);
 
@@ -76,6 +82,7 @@ function NoteSheet({ annotation, onClose }) {
           onPress={confirmDeletion}
         />
       }
+      onOpen={isNew ? focusNote : undefined}
       onClose={saveAndClose}>
       <Quote text={annotation.quote} colour={colour} numberOfLines={2} />
       <TextField

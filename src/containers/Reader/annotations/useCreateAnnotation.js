@@ -9,16 +9,16 @@ const MAX_QUOTE_LENGTH = 2000;
 /** Returns a function that saves a selection as a highlight without a note. */
 export function useCreateAnnotation() {
   const { t } = useTranslation('reader');
-  const { title, channel } = useReader();
+  const { title } = useReader();
   const { addAnnotation } = useAnnotationActions(title.id);
 
-  return ({ locatorRange, quote, progress }, colour = 'yellow') =>
+  return (selection, colour = 'yellow') =>
     addAnnotation({
-      locatorRange,
-      quote: truncateText(quote, MAX_QUOTE_LENGTH),
-      progress,
+      locatorRange: selection.locatorRange,
+      quote: truncateText(selection.quote, MAX_QUOTE_LENGTH),
+      progress: selection.progress,
       colour,
       note: null,
-      label: formatLocation(t, channel.getPosition()),
+      label: formatLocation(t, selection),
     });
 }

@@ -13,7 +13,7 @@ export function useNoteForm({ id, titleId, note }) {
   const { appState } = useServices();
   const { showError } = useToast();
   const { updateAnnotation, removeAnnotation } = useAnnotationActions(titleId);
-  const { control, getValues } = useForm({
+  const { control, getValues, setFocus } = useForm({
     defaultValues: { note: note ?? '' },
   });
   const savedNoteRef = useRef(note ?? '');
@@ -44,6 +44,7 @@ export function useNoteForm({ id, titleId, note }) {
   return {
     control,
     hasNote: () => getValues('note').trim() !== '',
+    focusNote: () => setFocus('note'),
     saveNote,
     saveColour: colour => updateAnnotation(id, { colour }),
     deleteAnnotation,

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
@@ -11,7 +12,7 @@ import SheetList from '../SheetList';
 
 const ROW_HEIGHT = 54;
 const MAX_INDENT_DEPTH = 3;
-const ROWS_ABOVE_CURRENT = 3;
+const CURRENT_ROW_VIEW_POSITION = 0.4;
 
 function ContentsRow({ entry, isCurrent, onJump }) {
   const { t } = useTranslation('reader');
@@ -45,16 +46,28 @@ function ContentsRow({ entry, isCurrent, onJump }) {
   );
 }
 
-function ContentsList({ contents, chapterId, onJump }) {
+function ContentsList({ contents, chapterId, isSheetOpen, onJump }) {
   const { t } = useTranslation('reader');
   const currentIndex = contents.findIndex(entry => entry.id === chapterId);
+  const listRef = useRef(null);
+
+  // The sheet locks its list at the top until it has finished opening.
+  useEffect(() => {
+    if (isSheetOpen && currentIndex > 0) {
+      listRef.current.scrollToIndex({
+        index: currentIndex,
+        viewPosition: CURRENT_ROW_VIEW_POSITION,
+        animated: false,
+      });
+    }
+  }, [isSheetOpen, currentIndex]);
 
   return (
     <SheetList
+      ref={listRef}
       data={contents}
       extraData={chapterId}
       estimatedItemSize={ROW_HEIGHT}
-      initialScrollIndex={Math.max(currentIndex - ROWS_ABOVE_CURRENT, 0)}
       renderItem={({ item }) => (
         <ContentsRow
           entry={item}

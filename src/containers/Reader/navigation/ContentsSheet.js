@@ -17,6 +17,7 @@ function ContentsSheet({ initialSegment, onOpenSheet, onJump, onClose }) {
   const chapterId = usePosition(channel, position => position.chapterId);
   const [segment, setSegment] = useState(initialSegment);
   const [contents, setContents] = useState(publication.contents);
+  const [isOpen, setIsOpen] = useState(false);
   const segments = isAnnotationEnabled
     ? ['contents', 'bookmarks', 'notes']
     : ['contents', 'bookmarks'];
@@ -27,7 +28,11 @@ function ContentsSheet({ initialSegment, onOpenSheet, onJump, onClose }) {
   useEffect(() => channel.sendCommand('measureContents'), [channel]);
 
   return (
-    <Sheet title={t('contents.title')} isTall onClose={onClose}>
+    <Sheet
+      title={t('contents.title')}
+      isTall
+      onOpen={() => setIsOpen(true)}
+      onClose={onClose}>
       <View style={styles.segments}>
         <Segments
           label={t('contents.title')}
@@ -43,6 +48,7 @@ function ContentsSheet({ initialSegment, onOpenSheet, onJump, onClose }) {
         <ContentsList
           contents={contents}
           chapterId={chapterId}
+          isSheetOpen={isOpen}
           onJump={onJump}
         />
       )}

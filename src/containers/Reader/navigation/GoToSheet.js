@@ -25,7 +25,9 @@ function isPossibleLabel(label, { firstLabel, lastLabel }) {
 function GoToSheet({ onJump, onClose }) {
   const { t } = useTranslation('reader');
   const { pageRange } = useReader().publication;
-  const { control, handleSubmit } = useForm({ defaultValues: { label: '' } });
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { label: '' },
+  });
   const range = pageRange ?? PERCENT_RANGE;
   const limits = { first: range.firstLabel, last: range.lastLabel };
   const hasOnlyNumbers = isNumeric(limits.first) && isNumeric(limits.last);
@@ -41,6 +43,7 @@ function GoToSheet({ onJump, onClose }) {
   return (
     <Sheet
       title={t(pageRange ? 'menu.goToPage' : 'menu.goToPercent')}
+      onOpen={() => setFocus('label')}
       onClose={onClose}>
       <TextField
         control={control}
@@ -52,7 +55,6 @@ function GoToSheet({ onJump, onClose }) {
         label={t(pageRange ? 'goTo.page' : 'goTo.percent')}
         helperText={t('goTo.range', limits)}
         isInSheet
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         inputMode={hasOnlyNumbers ? 'numeric' : 'text'}

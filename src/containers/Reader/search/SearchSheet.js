@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -36,19 +37,31 @@ function getEmptyState(t, { isSearching, isDone }) {
 
 function SearchSheet({ search, onJump, onClose }) {
   const { t } = useTranslation('reader');
+  const inputRef = useRef(null);
   const summary = getSummary(t, search);
 
   useAnnouncement(search.isDone ? summary : null);
 
+  // The keyboard would cover the results of an earlier search.
+  function focusEmptyInput() {
+    if (search.query === '') {
+      inputRef.current?.focus();
+    }
+  }
+
   return (
-    <Sheet title={t('search.title')} isTall onClose={onClose}>
+    <Sheet
+      title={t('search.title')}
+      isTall
+      onOpen={focusEmptyInput}
+      onClose={onClose}>
       <View style={styles.header}>
         <SearchField
+          ref={inputRef}
           label={t('toolbar.search')}
           value={search.query}
           onChange={search.setQuery}
           isInSheet
-          autoFocus={search.query === ''}
         />
         {summary && (
           <Text variant="caption" color="onSurfaceVariant">

@@ -1,7 +1,6 @@
 import { createTheme, READER_COLORS } from '../../../theme';
 
 const PAGE_THEMES = Object.keys(READER_COLORS);
-const TRACK_ALPHA = '29';
 
 /**
  * Returns the Paper theme of the Reader's toolbars and sheets, with the page's
@@ -14,6 +13,7 @@ export function createReaderTheme(appTheme, pageTheme) {
   const theme = createTheme({ isDark: name === 'dark', isHighContrast });
   const { background, text } = READER_COLORS[name];
   const hasPureBackground = isHighContrast && name !== 'sepia';
+  const trackAlpha = isHighContrast ? '99' : '29';
 
   return {
     ...theme,
@@ -22,7 +22,7 @@ export function createReaderTheme(appTheme, pageTheme) {
       ...theme.colors,
       page: hasPureBackground ? theme.colors.background : background,
       onPage: isHighContrast ? theme.colors.onBackground : text,
-      pageTrack: `${text}${TRACK_ALPHA}`,
+      pageTrack: `${text}${trackAlpha}`,
     },
   };
 }

@@ -1,8 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { useServices } from '../../../ServicesContext';
+import { useIsOffline } from '../../../store/connection';
+import { SPACING } from '../../../theme';
 import DownloadStatus from './DownloadStatus';
 import InsufficientSpace from './InsufficientSpace';
 import OpeningIndicator from './OpeningIndicator';
@@ -11,6 +15,7 @@ import OpeningIndicator from './OpeningIndicator';
 function BookStatus({ titleId, bookState }) {
   const { t } = useTranslation('reader');
   const { platform } = useServices();
+  const isOffline = useIsOffline();
   const navigation = useNavigation();
   const { status, title, megabytesToFree, reopen, redownload } = bookState;
 
@@ -37,10 +42,14 @@ function BookStatus({ titleId, bookState }) {
         <EmptyState
           icon="alert-circle-outline"
           title={t('corrupt.title')}
-          message={t('corrupt.message')}
-          actionLabel={t('corrupt.action')}
-          onAction={redownload}
-        />
+          message={t(isOffline ? 'corrupt.offline' : 'corrupt.message')}>
+          <Button
+            label={t('corrupt.action')}
+            isDisabled={isOffline}
+            onPress={redownload}
+            style={styles.action}
+          />
+        </EmptyState>
       );
     case 'outdatedWebView':
       return (
@@ -54,5 +63,9 @@ function BookStatus({ titleId, bookState }) {
       return <OpeningIndicator />;
   }
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: SPACING.md },
+});
 
 export default BookStatus;

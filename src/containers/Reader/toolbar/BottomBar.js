@@ -50,7 +50,7 @@ function BottomBar({ onOpenSheet, onTurnPage }) {
             style={buttonStyle}
           />
         )}
-        {!reader.isScan && (
+        {reader.title.hasText && (
           <ToolbarButton
             icon="headphones"
             label={t('toolbar.listen')}

@@ -6,17 +6,28 @@ import IconButton from '../../../components/IconButton';
 import { useServices } from '../../../ServicesContext';
 import { describePosition } from '../positionLabels';
 import { useReader } from '../ReaderContext';
-import { usePosition } from '../viewer/viewerHooks';
+import { usePosition, useViewerEvent } from '../viewer/viewerHooks';
 
 function ChapterButtons() {
   const { t } = useTranslation('reader');
   const { accessibility } = useServices();
-  const { channel } = useReader();
+  const { channel, isPdfPageView } = useReader();
   const hasPrevious = usePosition(
     channel,
     position => position.hasPreviousChapter,
   );
   const hasNext = usePosition(channel, position => position.hasNextChapter);
+
+  function announcePosition() {
+    accessibility.announce(describePosition(t, channel.getPosition()));
+  }
+
+  // The PDF view moves no focus, so a new page would otherwise be silent.
+  useViewerEvent(channel, 'positionChanged', ({ reason }) => {
+    if (isPdfPageView && (reason === 'turn' || reason === 'jump')) {
+      announcePosition();
+    }
+  });
 
   function turnChapter(direction) {
     channel.sendCommand('turnChapter', { direction });
@@ -33,9 +44,7 @@ function ChapterButtons() {
       <Button
         mode="text"
         label={t('toolbar.announcePosition')}
-        onPress={() =>
-          accessibility.announce(describePosition(t, channel.getPosition()))
-        }
+        onPress={announcePosition}
       />
       <IconButton
         icon="skip-next"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import MenuRow from '../../../components/MenuRow';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
+import { buildPageSelection } from '../annotations/buildPageSelection';
 import { useCreateAnnotation } from '../annotations/useCreateAnnotation';
 import { useReader } from '../ReaderContext';
 
@@ -19,12 +20,10 @@ function MenuSheet({ onOpenSheet, onClose }) {
 
   // Selecting text is hard with a screen reader and impossible in a scan.
   async function addPageNote() {
-    const { locator, excerpt, progress } = channel.getPosition();
-    const selection = { locatorRange: locator, quote: excerpt, progress };
-    onOpenSheet({
-      name: 'note',
-      annotation: await createAnnotation(selection),
-    });
+    const position = channel.getPosition();
+    const selection = buildPageSelection(position, position.excerpt);
+    const annotation = await createAnnotation(selection);
+    onOpenSheet({ name: 'note', annotation, isNew: true });
   }
 
   return (

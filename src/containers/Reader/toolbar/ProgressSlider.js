@@ -49,10 +49,13 @@ function ProgressSlider({
       moveThumb(x);
       scheduleOnRN(onPreview, fraction.get());
     })
-    .onEnd(({ x }) => {
-      moveThumb(x);
+    .onEnd((event, isCompleted) => {
       scheduleOnRN(onPreview, null);
-      scheduleOnRN(onChange, fraction.get());
+      if (isCompleted) {
+        scheduleOnRN(onChange, fraction.get());
+      } else {
+        fraction.set(value);
+      }
     });
 
   const tap = Gesture.Tap().onStart(({ x }) => {

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -17,15 +17,14 @@ function ToolbarFrame({ edge, isVisible, isDocked, children }) {
   }));
 
   return (
-    <Animated.View
+    <View
       aria-hidden={!isVisible}
       style={[
         !isDocked && [styles.overlay, styles[edge]],
-        isVisible ? styles.visible : styles.hidden,
-        animatedStyle,
+        !isVisible && styles.hidden,
       ]}>
-      {children}
-    </Animated.View>
+      <Animated.View style={animatedStyle}>{children}</Animated.View>
+    </View>
   );
 }
 
@@ -33,7 +32,6 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
   top: { top: 0 },
   bottom: { bottom: 0 },
-  visible: { pointerEvents: 'box-none' },
   hidden: { pointerEvents: 'none' },
 });
 

@@ -12,7 +12,7 @@ import TopBar from './TopBar';
 import { useToolbarState } from './useToolbarState';
 
 // With the page's own 24 pt margin, this keeps the first line below the top bar.
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 28;
 
 /**
  * Lays out the toolbars around `children`, the viewer. They overlay the page,

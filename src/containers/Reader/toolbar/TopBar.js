@@ -9,13 +9,14 @@ import Text from '../../../components/Text';
 import { SPACING } from '../../../theme';
 import { useReader } from '../ReaderContext';
 import BookmarkButton from './BookmarkButton';
+import { MAX_TOOLBAR_FONT_SCALE } from './ToolbarButton';
 
 function TopBar({ onOpenSheet }) {
   const { t } = useTranslation('reader');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { title, publication, isScan, setIsTextView } = useReader();
+  const { title, publication, setIsTextView } = useReader();
 
   function openSearch() {
     setIsTextView(true);
@@ -43,12 +44,13 @@ function TopBar({ onOpenSheet }) {
         variant="bodySmall"
         color="onSurfaceVariant"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
         style={styles.title}>
         {title.title}
       </Text>
       {publication && (
         <>
-          {!isScan && (
+          {title.hasText && (
             <IconButton
               icon="magnify"
               label={t('toolbar.search')}

@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useServices } from '../../../ServicesContext';
+import { buildPageSelection } from '../annotations/buildPageSelection';
 import { useReader } from '../ReaderContext';
 import OpeningIndicator from '../status/OpeningIndicator';
 import { flattenOutline, resolveOpeningPage } from './pdfDocument';
@@ -58,10 +59,9 @@ function PdfViewer({ knownPageCount, onLoad }) {
 
   function handleSelectionChange({ nativeEvent }) {
     const quote = nativeEvent.text?.replace(/\s+/g, ' ').trim();
-    const position = channel.getPosition();
     channel.emitEvent('selectionChanged', {
       selection: quote
-        ? { locatorRange: position.locator, quote, progress: position.progress }
+        ? buildPageSelection(channel.getPosition(), quote)
         : null,
     });
   }

@@ -79,6 +79,8 @@ const FIELDS_BY_TYPE = {
       hasFields({
         locatorRange: isString,
         quote: isString,
+        chapterLabel: isNullOr(isString),
+        pageLabel: isNullOr(isString),
         progress: isFraction,
       }),
     ),
