@@ -4,12 +4,14 @@ import { createStore } from 'jotai';
 import { createEmitter } from '../../utils/emitter';
 import { sessionStatusAtom, timeAtom } from '../atoms';
 import { openRuntime } from './openRuntime';
+import { getStorageLock } from './storageLock';
 
 /** Creates the state of one mounted App. `start` can follow a failure or `stop`. */
 export function createAppStore({ services, t }) {
   const store = createStore();
   const events = createEmitter();
   const mutex = new Mutex();
+  let heldLock = null;
   let runtime = null;
 
   async function startRuntime() {
@@ -17,6 +19,7 @@ export function createAppStore({ services, t }) {
       return;
     }
     store.set(sessionStatusAtom, 'loading');
+    heldLock ??= await getStorageLock(services).acquire();
     try {
       runtime = await openRuntime({ services, t, store, events });
       runtime.start();
@@ -27,8 +30,13 @@ export function createAppStore({ services, t }) {
   }
 
   async function stopRuntime() {
-    await runtime?.close();
-    runtime = null;
+    try {
+      await runtime?.close();
+    } finally {
+      heldLock?.release();
+      heldLock = null;
+      runtime = null;
+    }
   }
 
   store.set(timeAtom, services.clock.getNow());
