@@ -49,6 +49,7 @@ export function useTitles(filters = {}, { enabled } = {}) {
     queryKey: ['titles', params],
     fetchPage: (client, cursor) => listTitles(client, { ...params, cursor }),
     enabled,
+    isSaved: !params.query,
   });
 }
 
@@ -67,5 +68,6 @@ export function usePassageSearch(text) {
     queryKey: ['search', query],
     fetchPage: (client, cursor) => searchPassages(client, { query, cursor }),
     enabled: query !== '',
+    isSaved: false,
   });
 }

@@ -49,7 +49,10 @@ export function listLoadedItems(queryClient, root) {
     .flatMap(page => page.items);
 }
 
-/** A paged server list that starts from its saved copy. */
+/**
+ * A paged server list that starts from its saved copy. Searches pass
+ * `isSaved: false`, since each typed prefix would displace a saved list.
+ */
 export function useListQuery({
   queryKey,
   fetchPage,

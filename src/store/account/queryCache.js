@@ -22,8 +22,6 @@ export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // The cache lives as long as its account is open.
-        gcTime: Infinity,
         networkMode: 'always',
         // axios retries, and the `resume` event refetches.
         retry: false,

@@ -31,6 +31,7 @@ export function useAdminTitles(filters) {
     queryKey: ['adminTitles', params],
     fetchPage: (client, cursor) =>
       listAdminTitles(client, { ...params, cursor }),
+    isSaved: !params.query,
   });
 }
 

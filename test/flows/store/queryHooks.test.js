@@ -1,7 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { milliseconds } from 'date-fns/milliseconds';
 
-import { useCategories, useTitle, useTitles } from '../../../src/store/catalog';
+import {
+  useCategories,
+  usePassageSearch,
+  useTitle,
+  useTitles,
+} from '../../../src/store/catalog';
 import { useNotificationPress } from '../../../src/store/inbox';
 import {
   useLoanActions,
@@ -18,6 +23,7 @@ import { useAccount } from '../../../src/store/StoreContext';
 import { useFileUpload } from '../../../src/store/upload';
 import { createLibrary } from '../../support/createLibrary';
 import { buildSamplePdf } from '../../support/sampleBooks';
+import { isTextStored } from '../../support/store/deviceStorage';
 import { launchStore } from '../../support/store/launchStore';
 import { renderStoreHook } from '../../support/store/renderStoreHook';
 import {
@@ -77,6 +83,21 @@ it('keeps a saved list without an error when its refresh fails', async () => {
 
   await waitFor(() => expect(result.current.items).toHaveLength(2));
   expect(result.current.error).toBeNull();
+});
+
+it.each([
+  ['title', query => useTitles({ query })],
+  ['passage', usePassageSearch],
+])('does not save a %s search', async (_, useSearch) => {
+  const { result } = await renderStoreHook(app, () => ({
+    ...useSearch('gerrymandering'),
+    account: useAccount(),
+  }));
+
+  await result.current.refetch();
+  await result.current.account.tasks.waitUntilIdle();
+
+  expect(isTextStored(app.device, 'gerrymandering')).toBe(false);
 });
 
 it('reports the error of a list that has no saved copy', async () => {
