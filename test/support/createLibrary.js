@@ -4,3 +4,8 @@ import { connectLibrary } from './server/connectLibrary';
 export async function createLibrary() {
   return connectLibrary(await globalThis.workerServer.resetLibrary());
 }
+
+/** Replaces the library with the backup that its `createBackup` wrote, at a new `apiUrl`. */
+export async function restoreLibrary() {
+  return connectLibrary(await globalThis.workerServer.restoreLibrary());
+}

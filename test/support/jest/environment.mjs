@@ -12,6 +12,9 @@ async function resetLibrary() {
 export default class Environment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.workerServer = { resetLibrary };
+    this.global.workerServer = {
+      resetLibrary,
+      restoreLibrary: () => workerServer.restoreLibrary(),
+    };
   }
 }

@@ -65,6 +65,7 @@ export function connectLibrary({ apiUrl, receivedMail }) {
     }),
     apiUrl,
     advanceClock,
+    createBackup: () => publicClient.post('/test/backup'),
     createLibrarian,
     createReader,
     getAdminClient,

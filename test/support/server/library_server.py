@@ -1,8 +1,8 @@
 """Serves libraries to the Jest and Chromium tests: `python library_server.py SMTP_PORT`.
 
-Each line on stdin, "empty" or "seeded", replaces the current library with a new one and prints
-its URL. The port changes too, so a request left over from one test cannot reach the next.
-EOF ends the process.
+Each line on stdin replaces the current library with a new one and prints its URL: "empty",
+"seeded", or "restored" from the current library's backup. The port changes too, so a request
+left over from one test cannot reach the next. EOF ends the process.
 """
 
 import secrets
@@ -20,6 +20,8 @@ import typer
 import uvicorn
 from fastapi import APIRouter
 
+from civic_shelf.backup.create import create_backup
+from civic_shelf.backup.restore import restore_backup
 from civic_shelf.clock import get_system_time
 from civic_shelf.command_support import open_database
 from civic_shelf.context import AppContext, Context
@@ -33,17 +35,24 @@ from dev.server import create_dev_app
 
 # Longer than any test, so the server never closes a connection that a client is about to reuse.
 KEEP_ALIVE_TIMEOUT_SECONDS = 600
+BACKUP_FILE_NAME = "backup.zip"
 
-router = APIRouter(prefix="/test/users/{user_id}")
+router = APIRouter(prefix="/test")
 
 
-@router.post("/promote")
+@router.post("/backup")
+def write_backup(context: Context) -> None:
+    directory = context.settings.data_directory
+    create_backup(context.database, directory, directory / BACKUP_FILE_NAME, context.get_now())
+
+
+@router.post("/users/{user_id}/promote")
 def promote_user(user_id: UUID, context: Context) -> None:
     with context.database.begin_write() as session:
         lock_user(session, user_id).role = Role.LIBRARIAN
 
 
-@router.post("/points")
+@router.post("/users/{user_id}/points")
 def grant_points(user_id: UUID, delta: int, context: Context) -> None:
     entry = PointEntry(
         delta=delta,
@@ -63,7 +72,8 @@ class LibraryThread(Thread):
         super().__init__()
         self.data_directory = template.data_directory.with_name(uuid4().hex)
         shutil.copytree(template.data_directory, self.data_directory)
-        app = create_dev_app(template.model_copy(update={"data_directory": self.data_directory}))
+        self.settings = template.model_copy(update={"data_directory": self.data_directory})
+        app = create_dev_app(self.settings)
         app.include_router(router)
         self.listener = socket.create_server(("127.0.0.1", 0))
         self.server = uvicorn.Server(
@@ -97,12 +107,22 @@ def get_template(root_directory: str, smtp_port: int, template_name: str) -> Set
     return settings
 
 
+def restore_template(source: Settings) -> Settings:
+    data_directory = source.data_directory.with_name(uuid4().hex)
+    settings = source.model_copy(update={"data_directory": data_directory})
+    restore_backup(settings, source.data_directory / BACKUP_FILE_NAME)
+    return settings
+
+
 def serve_libraries(smtp_port: int) -> None:
     with TemporaryDirectory(prefix="civic-shelf-") as root_directory:
         threads: list[LibraryThread] = []
         try:
             for line in sys.stdin:
-                template = get_template(root_directory, smtp_port, line.strip())
+                if line.strip() == "restored":
+                    template = restore_template(threads[-1].settings)
+                else:
+                    template = get_template(root_directory, smtp_port, line.strip())
                 threads = [thread for thread in threads if thread.is_alive()]
                 for thread in threads:
                     thread.request_stop()

@@ -28,10 +28,9 @@ export async function startTestServer() {
     handle.unref(),
   );
 
-  /** Replaces the current library with a new one, which is empty or holds the dev seed. */
-  async function resetLibrary({ isSeeded = false } = {}) {
+  async function replaceLibrary(templateName) {
     child.stdout.ref();
-    child.stdin.write(isSeeded ? 'seeded\n' : 'empty\n');
+    child.stdin.write(`${templateName}\n`);
     const { value: apiUrl, done } = await outputLines.next();
     child.stdout.unref();
     if (done) {
@@ -41,5 +40,10 @@ export async function startTestServer() {
     return { apiUrl, receivedMail };
   }
 
-  return { resetLibrary };
+  return {
+    /** Replaces the current library with a new one, which is empty or holds the dev seed. */
+    resetLibrary: ({ isSeeded = false } = {}) =>
+      replaceLibrary(isSeeded ? 'seeded' : 'empty'),
+    restoreLibrary: () => replaceLibrary('restored'),
+  };
 }
