@@ -23,13 +23,19 @@ it('re-renders only the progress display on a page turn', async () => {
   const { page } = await renderReader();
   // The first turn also hides the toolbars.
   await turnPage(page, 10);
-  const previousProps = new Set(listProps(screen.UNSAFE_getByType(ReaderScreen)));
+  const previousProps = new Set(
+    listProps(screen.UNSAFE_getByType(ReaderScreen)),
+  );
 
   await turnPage(page, 20);
 
-  const displayProps = new Set(listProps(screen.UNSAFE_getByType(ProgressDisplay)));
+  const displayProps = new Set(
+    listProps(screen.UNSAFE_getByType(ProgressDisplay)),
+  );
   const otherChanges = screen
     .UNSAFE_getByType(ReaderScreen)
-    .findAll(({ props }) => !previousProps.has(props) && !displayProps.has(props));
+    .findAll(
+      ({ props }) => !previousProps.has(props) && !displayProps.has(props),
+    );
   expect(otherChanges.map(({ type }) => type.name ?? type)).toEqual([]);
 });
