@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -16,23 +17,33 @@ function convertPermission({ authorizationStatus }) {
     : 'granted';
 }
 
-async function buildNotification({ id, channel, title, body, data = {} }) {
+function escapeHtml(text) {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+}
+
+// On Android, notifee parses every text as HTML.
+async function buildAndroidNotification({ id, channel, title, body, data }) {
   const channelId = await notifee.createChannel({
     ...channel,
     importance: AndroidImportance.HIGH,
   });
   return {
     id,
-    title,
-    body,
+    title: escapeHtml(title),
+    body: escapeHtml(body),
     data,
     android: {
       channelId,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
+      // The default style truncates the body.
+      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
     },
-    ios: { sound: 'default' },
   };
+}
+
+async function buildIosNotification({ id, title, body, data }) {
+  return { id, title, body, data, ios: { sound: 'default' } };
 }
 
 /**
@@ -82,6 +93,8 @@ function createPressListener() {
 /** Call before the first render: notifee needs its background handler at startup. */
 export function createNotifications(platform) {
   const { onPress, resetPress } = createPressListener();
+  const buildNotification =
+    platform === 'android' ? buildAndroidNotification : buildIosNotification;
 
   async function display(notification) {
     await notifee.displayNotification(await buildNotification(notification));

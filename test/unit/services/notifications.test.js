@@ -10,6 +10,7 @@ import { createNotifications } from '../../../src/services/notifications';
 jest.mock('@notifee/react-native', () => ({
   AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1 },
   AndroidImportance: { HIGH: 4 },
+  AndroidStyle: { BIGTEXT: 1 },
   AuthorizationStatus: { NOT_DETERMINED: -1, DENIED: 0 },
   EventType: { DISMISSED: 0, PRESS: 1 },
   TriggerType: { TIMESTAMP: 0 },
@@ -60,6 +61,18 @@ it.each([
     expect(await notifications.requestPermission()).toBe(expected);
   },
 );
+
+it.each([
+  ['android', 'Q&amp;A: &lt;b> is ready'],
+  ['ios', 'Q&A: <b> is ready'],
+])('keeps markup in a body as text on %s', async (platform, expectedBody) => {
+  await createNotifications(platform).display({
+    ...NOTIFICATION,
+    body: 'Q&A: <b> is ready',
+  });
+
+  expect(notifee.displayNotification.mock.lastCall[0].body).toBe(expectedBody);
+});
 
 it('displays a pressable notification in its channel', async () => {
   await notifications.display(NOTIFICATION);
