@@ -22,6 +22,7 @@ const DEFAULT_STATE = {
   // What the app has asked the operating system to do.
   isSplashVisible: true,
   isScreenAwake: false,
+  nativeAppearance: 'system',
   pushAccessToken: null,
   utterance: null,
   displayedNotifications: [],

@@ -65,6 +65,7 @@ export function createFakeSystem({ state, moveFocus }) {
     connectivity: createConnectivity(state),
     device: {
       getFreeBytes: async () => state.get().freeBytes,
+      setAppearance: nativeAppearance => state.update({ nativeAppearance }),
       setScreenAwake: isScreenAwake => state.update({ isScreenAwake }),
     },
     imageCache: { clear: async () => state.update({ cachedImageUris: [] }) },

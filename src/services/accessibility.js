@@ -8,6 +8,11 @@ function onScreenReaderChange(handler) {
   return () => subscription.remove();
 }
 
+function announce(text) {
+  // Without queue, VoiceOver speaks only the last of a form's error messages.
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+}
+
 function useFontScale() {
   return useWindowDimensions().fontScale;
 }
@@ -15,7 +20,7 @@ function useFontScale() {
 export const accessibility = {
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   onScreenReaderChange,
-  announce: text => AccessibilityInfo.announceForAccessibility(text),
+  announce,
   moveFocus: hostInstance =>
     AccessibilityInfo.sendAccessibilityEvent(hostInstance, 'focus'),
   useFontScale,

@@ -2,6 +2,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 
 const OPTIONS = {
   minimumFetchInterval: 15, // Minutes; the shortest interval that Android schedules.
+  requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
   stopOnTerminate: false,
   startOnBoot: true,
   enableHeadless: true,

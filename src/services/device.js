@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -18,4 +19,11 @@ function setScreenAwake(isAwake) {
   }
 }
 
-export const device = { getFreeBytes, setScreenAwake };
+/** Applies the appearance setting to the keyboard and the system's dialogs. */
+function setAppearance(appearance) {
+  Appearance.setColorScheme(
+    appearance === 'system' ? 'unspecified' : appearance,
+  );
+}
+
+export const device = { getFreeBytes, setAppearance, setScreenAwake };

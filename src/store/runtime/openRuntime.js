@@ -46,9 +46,15 @@ function subscribeToDevice(context) {
     events.emit(isActive ? 'resume' : 'suspend');
   }
 
+  function applyAppearance() {
+    services.device.setAppearance(store.get(settingsAtom).appearance);
+  }
+
+  applyAppearance();
   const clockTimer = setInterval(clock.publishTime, CLOCK_INTERVAL_MS);
   return [
     () => clearInterval(clockTimer),
+    store.sub(settingsAtom, applyAppearance),
     services.appState.onChange(handleAppState),
     services.connectivity.onChange(connection.recordNetwork),
     services.pushGateway.onOpen(data => store.set(pendingPressAtom, data)),

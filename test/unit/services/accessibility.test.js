@@ -14,6 +14,14 @@ it('sends a focus event to the host instance', () => {
   );
 });
 
+it('queues an announcement behind the current speech', () => {
+  accessibility.announce('Enter your email');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Enter your email', { queue: true });
+});
+
 it('removes the screen reader listener on unsubscribe', () => {
   const subscription = { remove: jest.fn() };
   AccessibilityInfo.addEventListener.mockReturnValue(subscription);

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import {
   activateKeepAwake,
   deactivateKeepAwake,
@@ -40,3 +41,14 @@ it.each([
     expect(nativeFunction).toHaveBeenCalled();
   },
 );
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('converts appearance=%s to the color scheme %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  device.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+});
