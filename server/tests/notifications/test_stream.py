@@ -6,7 +6,7 @@ from websockets.sync.client import connect
 
 from civic_shelf.models import NotificationType
 from tests.support.factories import PASSWORD
-from tests.support.lending import list_items
+from tests.support.responses import list_items
 from tests.support.servers import TIMEOUT_SECONDS
 
 STREAM_PATH = "/notifications/stream"
@@ -40,7 +40,8 @@ def test_a_pushed_notification_equals_its_inbox_item(
 
     notify_user(reader, "Tote bag")
 
-    assert [socket.receive_json()] == list_items(reader_client, "/notifications")
+    (inbox_item,) = list_items(reader_client, "/notifications")
+    assert socket.receive_json() == {**inbox_item, "refetchDelayMs": 0}
 
 
 def test_every_device_of_the_user_receives_the_push(subscribe_user, reader, notify_user):
@@ -57,6 +58,14 @@ def test_an_event_reaches_every_connected_user(subscribe_user, factory, announce
     announce_event("Open day")
 
     assert [socket.receive_json()["subject"] for socket in sockets] == ["Open day"] * 3
+
+
+def test_an_event_gives_each_socket_its_own_refetch_delay(subscribe_user, factory, announce_event):
+    sockets = [subscribe_user(factory.create_user()) for _ in range(3)]
+
+    announce_event("Open day")
+
+    assert sorted(socket.receive_json()["refetchDelayMs"] for socket in sockets) == [0, 20, 40]
 
 
 def test_a_notification_is_pushed_once(subscribe_user, reader, notify_user):
@@ -137,16 +146,17 @@ def test_a_revoked_session_is_closed_while_idle(subscribe_user, reader, reader_c
     assert socket.receive()["code"] == 4401
 
 
-def test_a_queue_push_reaches_a_socket_on_another_process(start_server, factory, reader):
+def test_a_queue_push_reaches_a_socket_on_another_process(
+    start_server, create_client, factory, reader
+):
     title, borrower = factory.create_title(), factory.create_user()
     loan, hold = factory.create_loan(borrower, title), factory.create_hold(reader, title)
     access_token = factory.create_access_token(factory.create_auth_session(reader))
-    socket_server, request_server = start_server(), start_server()
-    with connect(socket_server.url.replace("http", "ws") + STREAM_PATH, proxy=None) as socket:
+    with connect(start_server().url.replace("http", "ws") + STREAM_PATH, proxy=None) as socket:
         socket.send(json.dumps({"accessToken": access_token}))
         socket.send(json.dumps(PING))
         socket.recv(TIMEOUT_SECONDS)
 
-        request_server.client.delete(f"/loans/{loan.id}", headers=factory.create_headers(borrower))
+        create_client(borrower).delete(f"/loans/{loan.id}")
 
         assert json.loads(socket.recv(TIMEOUT_SECONDS))["refId"] == str(hold.id)

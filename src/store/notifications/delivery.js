@@ -30,9 +30,13 @@ export function createNotificationDelivery(context) {
   } = context;
 
   /** A notification carries no state; it only says what to fetch again. */
-  async function refetchSubject(type) {
+  async function refetchSubject({ type, refetchDelayMs = 0 }) {
     if (type === 'event') {
-      invalidateQueryRoots(queryClient, ['notifications', 'events']);
+      // Every connected reader receives an event, so the server spreads their requests.
+      setTimeout(
+        () => invalidateQueryRoots(queryClient, ['notifications', 'events']),
+        refetchDelayMs,
+      );
     } else if (type === 'redemption') {
       invalidateQueryRoots(queryClient, [
         'notifications',
@@ -110,7 +114,7 @@ export function createNotificationDelivery(context) {
   async function deliverMissed() {
     const notifications = await listMissed();
     const types = new Set(notifications.map(({ type }) => type));
-    await Promise.all([...types].map(refetchSubject));
+    await Promise.all([...types].map(type => refetchSubject({ type })));
     for (const notification of notifications.toReversed()) {
       await (isOutdated(notification)
         ? insertShownId(database, notification.id)
@@ -120,7 +124,7 @@ export function createNotificationDelivery(context) {
 
   function deliverPush(notification) {
     tasks.run(() => displayOnce(notification));
-    tasks.run(() => refetchSubject(notification.type));
+    tasks.run(() => refetchSubject(notification));
   }
 
   return { deliverPush, deliverMissed: coalesceCalls(deliverMissed) };

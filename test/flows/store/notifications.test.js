@@ -221,8 +221,34 @@ describe('the PushGateway', () => {
 
     const notification = await makeHoldReady();
 
-    expect(await firstMessage.finally(gateway.unregister)).toEqual(
-      notification,
-    );
+    expect(await firstMessage.finally(gateway.unregister)).toEqual({
+      ...notification,
+      refetchDelayMs: 0,
+    });
+  });
+});
+
+describe('an event push with a refetch delay of 30 s', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['keeps the saved events', 29_000, false],
+    ['invalidates the saved events', 30_000, true],
+  ])('%s after %i ms', async (_behaviour, elapsedMs, isInvalidated) => {
+    const { queryClient } = app.account;
+    queryClient.setQueryData(['events'], { pages: [], pageParams: [] });
+    jest.useFakeTimers();
+
+    app.device.emitPush({
+      id: 'notification',
+      type: 'event',
+      refId: 'event',
+      refetchDelayMs: 30_000,
+    });
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(queryClient.getQueryState(['events'])).toMatchObject({
+      isInvalidated,
+    });
   });
 });

@@ -24,6 +24,8 @@ from civic_shelf.models import (
 from civic_shelf.notifications import schemas
 
 BATCH_SIZE = 500
+# Every app refetches after a push. After a broadcast, doing so at once would stall borrowers.
+REFETCH_SPACING_MS = 20
 
 SELECT_NEW_NOTIFICATIONS = (
     select(Notification.__table__, null().label("read_at"))
@@ -86,13 +88,14 @@ class NotificationHub:
     async def _deliver_notification(self, row: AnyRow) -> None:
         subscribers = self._list_subscribers(row.user_id)
         settings_by_session = await self._fetch_push_settings(subscribers)
-        message = schemas.Notification.model_validate(row).model_dump_json(by_alias=True)
-        for subscriber in subscribers:
+        notification = schemas.PushedNotification.model_validate(row)
+        for index, subscriber in enumerate(subscribers):
             push_settings = settings_by_session.get(subscriber.session_id)
             if push_settings is None:
                 subscriber.messages.put_nowait(None)
             elif _is_push_enabled(push_settings, row.type):
-                subscriber.messages.put_nowait(message)
+                notification.refetch_delay_ms = index * REFETCH_SPACING_MS
+                subscriber.messages.put_nowait(notification.model_dump_json(by_alias=True))
 
     def _list_subscribers(self, user_id: UUID | None) -> list[Subscriber]:
         """List one user's subscribers, or all of them when `user_id` is None."""

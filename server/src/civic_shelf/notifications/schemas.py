@@ -21,6 +21,10 @@ class Notification(ApiModel):
     read_at: datetime | None
 
 
+class PushedNotification(Notification):
+    refetch_delay_ms: int = 0
+
+
 class NotificationPage(Page[Notification]):
     pass
 
