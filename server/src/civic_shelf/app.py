@@ -99,6 +99,8 @@ def create_api() -> FastAPI:
         # The interactive pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # A span would hold the client address beside a title's id or a search term.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     include_routers(app)
     add_error_handlers(app)

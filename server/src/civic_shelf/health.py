@@ -7,6 +7,8 @@ from civic_shelf.context import Context
 from civic_shelf.models import User
 from civic_shelf.schemas import ApiModel
 
+SELECT_ANY_USER = select(User.id).limit(1)
+
 router = APIRouter(tags=["health"])
 
 
@@ -17,5 +19,5 @@ class Health(ApiModel):
 @router.get("/health")
 async def get_health(context: Context) -> Health:
     """Answer 200 when the database answers."""
-    await context.database.fetch_rows(select(User.id).limit(1), {})
+    await context.database.fetch_rows(SELECT_ANY_USER, {})
     return Health(status="ok")

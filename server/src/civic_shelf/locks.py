@@ -4,10 +4,11 @@ To prevent deadlocks, a transaction locks the user, then rewards, then titles, a
 notifications last.
 """
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.errors import InvalidTokenError, NotFoundError
@@ -19,8 +20,15 @@ ModelT = TypeVar("ModelT", bound=Base)
 def lock_row(session: Session, model: type[ModelT], row_id: UUID) -> ModelT | None:
     """Lock a row until the transaction ends and return its current values."""
     session.flush()
+    row: ModelT | None = session.scalar(_build_lock_statement(model), {"row_id": row_id})
+    return row
+
+
+@cache
+def _build_lock_statement(model: type[Base]) -> Executable:
+    statement = select(model).filter_by(id=bindparam("row_id"))
     # FOR NO KEY UPDATE lets other transactions insert rows that reference the locked one.
-    return session.get(model, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def lock_user(session: Session, user_id: UUID) -> User:

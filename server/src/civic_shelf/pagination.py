@@ -6,12 +6,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
+from weakref import WeakKeyDictionary
 
 from fastapi import Depends, Query
 from pydantic import Field, TypeAdapter
 from sqlalchemy import Integer, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from civic_shelf.database import AnyRow
 from civic_shelf.errors import InvalidFieldsError
 from civic_shelf.schemas import ApiModel, StorableText, Timestamp
 
@@ -25,8 +27,9 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
     str: StorableText,
 }
 
+AnySelect = Select[*tuple[Any, ...]]
 ItemT = TypeVar("ItemT")
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+SelectT = TypeVar("SelectT", bound=AnySelect)
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -63,6 +66,8 @@ class Keyset:
         value_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in python_types)
         cursor_type: Any = GenericAlias(tuple, value_types)
         self._adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
+        # Building a statement costs more than running it, so a prebuilt one is paginated once.
+        self._statement_cache: WeakKeyDictionary[object, dict[bool, Any]] = WeakKeyDictionary()
 
     def fetch_page(
         self, session: Session, statement: Select[ItemT], page: PageRequest, **parameters: Any
@@ -72,13 +77,20 @@ class Keyset:
         rows = session.scalars(statement, parameters | self.get_parameters(page)).all()
         return self.split_rows(rows, page)
 
+    def fetch_row_page(
+        self, session: Session, statement: AnySelect, page: PageRequest, **parameters: Any
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return one page of a statement that selects columns, and the next cursor."""
+        statement = self.paginate_statement(statement, has_cursor=page.cursor is not None)
+        rows = session.execute(statement, parameters | self.get_parameters(page)).all()
+        return self.split_rows(rows, page)
+
     def paginate_statement(self, statement: SelectT, *, has_cursor: bool) -> SelectT:
         """Add the order, limit and cursor condition. `get_parameters` supplies their values."""
-        if has_cursor:
-            key, cursor = tuple_(*self._columns), tuple_(*self._parameters)
-            statement = statement.where(key < cursor if self._descending else key > cursor)
-        order = [column.desc() if self._descending else column.asc() for column in self._columns]
-        return statement.order_by(*order).limit(bindparam("row_limit", type_=Integer))
+        variants: dict[bool, SelectT] = self._statement_cache.setdefault(statement, {})
+        if has_cursor not in variants:
+            variants[has_cursor] = self._add_page_clauses(statement, has_cursor=has_cursor)
+        return variants[has_cursor]
 
     def get_parameters(self, page: PageRequest) -> dict[str, Any]:
         # The extra row tells whether another page follows.
@@ -96,6 +108,13 @@ class Keyset:
             return rows, None
         values = tuple(getattr(rows[page.limit - 1], column.key) for column in self._columns)
         return rows[: page.limit], urlsafe_b64encode(self._adapter.dump_json(values)).decode()
+
+    def _add_page_clauses(self, statement: SelectT, *, has_cursor: bool) -> SelectT:
+        if has_cursor:
+            key, cursor = tuple_(*self._columns), tuple_(*self._parameters)
+            statement = statement.where(key < cursor if self._descending else key > cursor)
+        order = [column.desc() if self._descending else column.asc() for column in self._columns]
+        return statement.order_by(*order).limit(bindparam("row_limit", type_=Integer))
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:
         try:

@@ -1,13 +1,8 @@
 import pytest
 
 from civic_shelf.models import BookFormat
-from tests.support.library import (
-    create_category,
-    get_error,
-    list_all_items,
-    list_values,
-    publish_title,
-)
+from tests.support.library import create_category, publish_title
+from tests.support.responses import get_error, list_items, list_values
 
 
 @pytest.fixture
@@ -38,7 +33,7 @@ def category(context, clock):
     ],
 )
 def test_filters_and_sorts_titles(category, reader_client, parameters, expected):
-    assert list_values(reader_client.get("/titles", params=parameters)) == expected
+    assert list_values(reader_client, "/titles", "title", **parameters) == expected
 
 
 @pytest.mark.parametrize(
@@ -54,20 +49,20 @@ def test_filters_and_sorts_titles(category, reader_client, parameters, expected)
     ],
 )
 def test_query_matches_substrings_of_title_and_author(category, reader_client, query, expected):
-    assert list_values(reader_client.get("/titles", params={"query": query})) == expected
+    assert list_values(reader_client, "/titles", "title", query=query) == expected
 
 
 def test_query_stays_within_the_category(category, reader_client):
-    response = reader_client.get("/titles", params={"query": "office", "categoryId": category.id})
+    titles = list_values(reader_client, "/titles", "title", query="office", categoryId=category.id)
 
-    assert list_values(response) == ["“Audits” at 100%", "ballots"]
+    assert titles == ["“Audits” at 100%", "ballots"]
 
 
 @pytest.mark.parametrize("parameters", [{}, {"format": "epub3"}])
 def test_omits_inactive_titles(context, reader_client, parameters):
     publish_title(context, active=False)
 
-    assert list_values(reader_client.get("/titles", params=parameters)) == []
+    assert list_values(reader_client, "/titles", "title", **parameters) == []
 
 
 @pytest.mark.parametrize("sort", ["newest", "title", "author"])
@@ -75,7 +70,7 @@ def test_omits_inactive_titles(context, reader_client, parameters):
 def test_pages_list_each_of_equal_titles_once(context, reader_client, sort, parameters):
     expected_ids = [str(publish_title(context).id) for _ in range(5)]
 
-    items = list_all_items(reader_client, "/titles", limit=2, sort=sort, **parameters)
+    items = list_items(reader_client, "/titles", limit=2, sort=sort, **parameters)
 
     assert sorted(item["id"] for item in items) == sorted(expected_ids)
 
@@ -85,9 +80,21 @@ def test_available_filter_omits_titles_on_loan(context, factory, reader_client, 
     factory.create_loan(factory.create_user(), publish_title(context, title="On loan"))
     publish_title(context, title="Free")
 
-    response = reader_client.get("/titles", params={"available": True, **parameters})
+    titles = list_values(reader_client, "/titles", "title", available=True, **parameters)
 
-    assert list_values(response) == ["Free"]
+    assert titles == ["Free"]
+
+
+@pytest.mark.parametrize("free_titles", ["ABCDEF", "AF", "F", "BC", ""])
+def test_available_filter_pages_past_titles_on_loan(context, factory, reader_client, free_titles):
+    for name in "ABCDEF":
+        title = publish_title(context, title=name)
+        if name not in free_titles:
+            factory.create_loan(factory.create_user(), title)
+
+    titles = list_values(reader_client, "/titles", "title", available=True, sort="title", limit=1)
+
+    assert titles == list(free_titles)
 
 
 def test_copy_is_available_once_its_loan_is_due(context, factory, clock, reader_client):
@@ -95,14 +102,14 @@ def test_copy_is_available_once_its_loan_is_due(context, factory, clock, reader_
 
     clock.advance(days=14)
 
-    assert list_values(reader_client.get("/titles"), "copiesAvailable") == [1]
+    assert list_values(reader_client, "/titles", "copiesAvailable") == [1]
 
 
 def test_lists_the_primary_subtags_of_active_titles(context, category, reader_client):
     publish_title(context, language="de", active=False)
     publish_title(context, language="en-US")
 
-    assert list_all_items(reader_client, "/languages", limit=1) == [{"code": "en"}, {"code": "fr"}]
+    assert list_items(reader_client, "/languages", limit=1) == [{"code": "en"}, {"code": "fr"}]
 
 
 @pytest.mark.parametrize(

@@ -89,9 +89,11 @@ async def get_cover(
     """Return a cover or an event image."""
     if not KEY_PATTERN.fullmatch(key):
         raise NotFoundError("key is not an image key")
-    path = get_image_path(context.settings.data_directory, key, is_thumbnail=size == "thumbnail")
+    is_thumbnail = size == "thumbnail"
+    path = get_image_path(context.settings.data_directory, key, is_thumbnail=is_thumbnail)
     try:
-        content = await read_file(path)
+        # Reading a thumbnail's few kilobytes blocks the event loop less than a thread switch does.
+        content = path.read_bytes() if is_thumbnail else await read_file(path)
     except FileNotFoundError as error:
         raise NotFoundError(f"key={key} does not exist") from error
     return Response(content, media_type="image/jpeg", headers=COVER_HEADERS)

@@ -14,8 +14,6 @@ SELECT_LANGUAGES = (
 
 
 def list_languages(session: Session, page: PageRequest) -> schemas.LanguagePage:
-    statement = KEYSET.paginate_statement(SELECT_LANGUAGES, has_cursor=page.cursor is not None)
-    result = session.execute(statement, KEYSET.get_parameters(page))
-    rows, next_cursor = KEYSET.split_rows(result.all(), page)
+    rows, next_cursor = KEYSET.fetch_row_page(session, SELECT_LANGUAGES, page)
     items = [schemas.Language(code=row.language_code) for row in rows]
     return schemas.LanguagePage(items=items, next_cursor=next_cursor)

@@ -39,6 +39,31 @@ FACET_CONDITIONS = {
 async def fetch_titles(
     database: Database, filters: schemas.TitleFilters, page: PageRequest, now: datetime
 ) -> schemas.TitlePage:
+    if filters.available:
+        rows = await fetch_available_rows(database, filters, page, now)
+    else:
+        rows = await fetch_matching_rows(database, filters, page, now)
+    rows, next_cursor = KEYSETS[filters.sort].split_rows(rows, page)
+    return schemas.TitlePage(items=build_responses(rows, schemas.Title), next_cursor=next_cursor)
+
+
+async def fetch_available_rows(
+    database: Database, filters: schemas.TitleFilters, page: PageRequest, now: datetime
+) -> Sequence[AnyRow]:
+    """Filter a double page first. In SQL the filter counts loans for candidates of every facet."""
+    other_filters = filters.model_copy(update={"available": False})
+    double_page = PageRequest(page.cursor, 2 * page.limit)
+    rows = await fetch_matching_rows(database, other_filters, double_page, now)
+    available_rows = [row for row in rows if row.copies_available > 0]
+    is_end_of_list = len(rows) <= double_page.limit
+    if len(available_rows) > page.limit or is_end_of_list:
+        return available_rows
+    return await fetch_matching_rows(database, filters, page, now)
+
+
+async def fetch_matching_rows(
+    database: Database, filters: schemas.TitleFilters, page: PageRequest, now: datetime
+) -> Sequence[AnyRow]:
     facet_values, patterns = get_facet_values(filters), build_patterns(filters.query)
     statement = build_statement(
         filters.sort,
@@ -47,15 +72,12 @@ async def fetch_titles(
         available_only=filters.available,
         has_cursor=page.cursor is not None,
     )
-    keyset = KEYSETS[filters.sort]
-    parameters = {"now": now, **facet_values, **patterns, **keyset.get_parameters(page)}
+    page_parameters = KEYSETS[filters.sort].get_parameters(page)
+    parameters = {"now": now, **facet_values, **patterns, **page_parameters}
     if patterns or filters.available:
         # No index bounds these filters, so they must not block the event loop.
-        rows = await to_thread.run_sync(scan_rows, database, statement, parameters)
-    else:
-        rows = await database.fetch_rows(statement, parameters)
-    rows, next_cursor = keyset.split_rows(rows, page)
-    return schemas.TitlePage(items=build_responses(rows, schemas.Title), next_cursor=next_cursor)
+        return await to_thread.run_sync(scan_rows, database, statement, parameters)
+    return await database.fetch_rows(statement, parameters)
 
 
 def scan_rows(
@@ -72,9 +94,7 @@ def list_admin_titles(
     statement = SELECT_ADMIN_TITLES.where(*map(match_pattern, patterns))
     if filters.active is not None:
         statement = statement.where(Title.active == filters.active)
-    statement = ADMIN_KEYSET.paginate_statement(statement, has_cursor=page.cursor is not None)
-    parameters = {"now": now, **patterns, **ADMIN_KEYSET.get_parameters(page)}
-    rows, next_cursor = ADMIN_KEYSET.split_rows(session.execute(statement, parameters).all(), page)
+    rows, next_cursor = ADMIN_KEYSET.fetch_row_page(session, statement, page, now=now, **patterns)
     items = build_responses(rows, schemas.AdminTitle)
     return schemas.AdminTitlePage(items=items, next_cursor=next_cursor)
 

@@ -3,14 +3,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from anyio import to_thread
 from fastapi import APIRouter, Query
 
 from civic_shelf.auth.dependencies import CurrentUser
 from civic_shelf.catalog import categories, languages, listing, queries, saved_titles, schemas
 from civic_shelf.catalog.levels import Level
-from civic_shelf.circulation.wait_estimates import estimate_wait_days_for_new_hold
-from civic_shelf.context import AppContext, Context
+from civic_shelf.circulation.wait_estimates import fetch_wait_days_for_new_hold
+from civic_shelf.context import Context
 from civic_shelf.errors import NotFoundError, describe_errors
 from civic_shelf.locks import lock_user
 from civic_shelf.pagination import Pagination
@@ -28,15 +27,11 @@ async def list_titles(
 
 @router.get("/titles/{title_id}", responses=describe_errors(NotFoundError))
 async def get_title(title_id: UUID, user: CurrentUser, context: Context) -> schemas.TitleDetail:
-    title = await queries.fetch_title_detail(context.database, title_id, user.id, context.get_now())
+    database, now = context.database, context.get_now()
+    title = await queries.fetch_title_detail(database, title_id, user.id, now)
     if title.copies_available == 0:
-        title.estimated_wait_days = await to_thread.run_sync(estimate_wait_days, context, title_id)
+        title.estimated_wait_days = await fetch_wait_days_for_new_hold(database, title_id, now)
     return title
-
-
-def estimate_wait_days(context: AppContext, title_id: UUID) -> int | None:
-    with context.database.begin_read() as session:
-        return estimate_wait_days_for_new_hold(session, title_id, context.get_now())
 
 
 @router.get("/categories")

@@ -27,9 +27,9 @@ SELECT_VISIBLE_TITLE = select(Title.id).where(IS_REQUESTED_TITLE, IS_VISIBLE)
 def list_saved_titles(
     session: Session, user_id: UUID, page: PageRequest, now: datetime
 ) -> schemas.TitlePage:
-    statement = KEYSET.paginate_statement(SELECT_SAVED_TITLES, has_cursor=page.cursor is not None)
-    parameters = {"user_id": user_id, "now": now, **KEYSET.get_parameters(page)}
-    rows, next_cursor = KEYSET.split_rows(session.execute(statement, parameters).all(), page)
+    rows, next_cursor = KEYSET.fetch_row_page(
+        session, SELECT_SAVED_TITLES, page, user_id=user_id, now=now
+    )
     return schemas.TitlePage(items=build_responses(rows, schemas.Title), next_cursor=next_cursor)
 
 

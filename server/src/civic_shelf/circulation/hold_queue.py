@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Integer, bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.circulation.availability import (
@@ -18,13 +18,8 @@ from civic_shelf.notifications.service import notify_owners
 
 READY_HOLD_DURATION = timedelta(hours=48)
 
-EXPIRE_OVERDUE_LOANS = (
-    update(Loan)
-    .where(Loan.title_id == bindparam("locked_title_id"), IS_OVERDUE_LOAN)
-    .values(state=LoanState.EXPIRED)
-    .execution_options(synchronize_session="fetch")
-)
-IS_TITLE_HOLD = Hold.title_id == bindparam("locked_title_id")
+SELECT_OVERDUE_LOANS = select(Loan).where(Loan.title_id == bindparam("title_id"), IS_OVERDUE_LOAN)
+IS_TITLE_HOLD = Hold.title_id == bindparam("title_id")
 SELECT_OVERDUE_HOLDS = select(Hold).where(IS_TITLE_HOLD, IS_OVERDUE_HOLD)
 SELECT_OPEN_HOLDS = select(Hold).where(IS_TITLE_HOLD, IS_OPEN_HOLD)
 SELECT_QUEUE = (
@@ -33,9 +28,8 @@ SELECT_QUEUE = (
     .where(IS_TITLE_HOLD, IS_WAITING_HOLD)
     .order_by(Hold.created_at)
 )
-COUNT_UNRESERVED_COPIES = select(UNRESERVED_COPY_COUNT).where(
-    Title.id == bindparam("locked_title_id")
-)
+SELECT_QUEUE_HEAD = SELECT_QUEUE.limit(bindparam("copy_count", type_=Integer))
+COUNT_UNRESERVED_COPIES = select(UNRESERVED_COPY_COUNT).where(Title.id == bindparam("title_id"))
 
 
 def recalculate_hold_queue(session: Session, title: Title, now: datetime) -> None:
@@ -44,12 +38,17 @@ def recalculate_hold_queue(session: Session, title: Title, now: datetime) -> Non
     An inactive title's holds are cancelled instead. The function is idempotent.
     The caller holds the title row lock.
     """
-    session.execute(EXPIRE_OVERDUE_LOANS, _get_parameters(title, now))
+    _expire_overdue_loans(session, title, now)
     _lapse_overdue_holds(session, title, now)
     if title.active:
         _promote_waiting_holds(session, title, now)
     else:
         _cancel_open_holds(session, title, now)
+
+
+def _expire_overdue_loans(session: Session, title: Title, now: datetime) -> None:
+    for loan in session.scalars(SELECT_OVERDUE_LOANS, _get_parameters(title, now)).all():
+        loan.state = LoanState.EXPIRED
 
 
 def _lapse_overdue_holds(session: Session, title: Title, now: datetime) -> None:
@@ -63,7 +62,8 @@ def _promote_waiting_holds(session: Session, title: Title, now: datetime) -> Non
     parameters = _get_parameters(title, now)
     statement = SELECT_QUEUE
     if not title.unlimited_copies:
-        statement = statement.limit(session.scalar(COUNT_UNRESERVED_COPIES, parameters))
+        parameters["copy_count"] = session.scalar(COUNT_UNRESERVED_COPIES, parameters)
+        statement = SELECT_QUEUE_HEAD
 
     rows = session.execute(statement, parameters).all()
     for hold, is_email_enabled in rows:
@@ -83,4 +83,4 @@ def _cancel_open_holds(session: Session, title: Title, now: datetime) -> None:
 
 
 def _get_parameters(title: Title, now: datetime) -> dict[str, object]:
-    return {"locked_title_id": title.id, "now": now}
+    return {"title_id": title.id, "now": now}

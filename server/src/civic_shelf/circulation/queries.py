@@ -32,16 +32,19 @@ class LoanStateFilter(StrEnum):
     ENDED = "ended"
 
 
-LOAN_CONDITIONS = {
-    LoanStateFilter.ACTIVE: IS_ACTIVE_LOAN,
-    LoanStateFilter.RETURNED: has_state(Loan.state, LoanState.RETURNED),
-    LoanStateFilter.EXPIRED: has_state(Loan.state, LoanState.EXPIRED) | IS_OVERDUE_LOAN,
-    LoanStateFilter.ENDED: ~IS_ACTIVE_LOAN,
-}
 NEWEST_LOAN_FIRST = Keyset(Loan.borrowed_at, Loan.id, descending=True)
 OLDEST_HOLD_FIRST = Keyset(Hold.created_at, Hold.id)
 
-SELECT_ACTIVE_LOANS = select(Loan).where(Loan.user_id == bindparam("user_id"), IS_ACTIVE_LOAN)
+IS_EXPIRED_LOAN = has_state(Loan.state, LoanState.EXPIRED) | IS_OVERDUE_LOAN
+SELECT_LOANS = select(Loan).where(Loan.user_id == bindparam("user_id"))
+SELECT_ACTIVE_LOANS = SELECT_LOANS.where(IS_ACTIVE_LOAN)
+SELECT_LOANS_BY_STATE = {
+    None: SELECT_LOANS,
+    LoanStateFilter.ACTIVE: SELECT_ACTIVE_LOANS,
+    LoanStateFilter.RETURNED: SELECT_LOANS.where(has_state(Loan.state, LoanState.RETURNED)),
+    LoanStateFilter.EXPIRED: SELECT_LOANS.where(IS_EXPIRED_LOAN),
+    LoanStateFilter.ENDED: SELECT_LOANS.where(~IS_ACTIVE_LOAN),
+}
 SELECT_OPEN_HOLDS = select(Hold).where(Hold.user_id == bindparam("user_id"), IS_OPEN_HOLD)
 SELECT_COPIES_AVAILABLE = select(COPIES_AVAILABLE).where(Title.id == bindparam("title_id"))
 SELECT_QUEUE_LENGTH = select(QUEUE_LENGTH).where(Title.id == bindparam("title_id"))
@@ -98,10 +101,8 @@ def get_queue_positions(session: Session, user_id: UUID) -> dict[UUID, int]:
 def fetch_loan_page(
     session: Session, user_id: UUID, state: LoanStateFilter | None, page: PageRequest, now: datetime
 ) -> tuple[Sequence[Loan], str | None]:
-    statement = select(Loan).where(Loan.user_id == user_id)
-    if state is not None:
-        statement = statement.where(LOAN_CONDITIONS[state])
-    return NEWEST_LOAN_FIRST.fetch_page(session, statement, page, now=now)
+    statement = SELECT_LOANS_BY_STATE[state]
+    return NEWEST_LOAN_FIRST.fetch_page(session, statement, page, user_id=user_id, now=now)
 
 
 def fetch_hold_page(

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.errors import InvalidFieldsError, NotFoundError
@@ -15,12 +15,15 @@ from civic_shelf.pagination import Keyset, PageRequest
 
 SOONEST_FIRST = Keyset(Event.starts_at, Event.id)
 LATEST_FIRST = Keyset(Event.ends_at, Event.id, descending=True)
+SELECT_UPCOMING_EVENTS = select(Event).where(
+    Event.published_at.is_not(None), Event.ends_at > bindparam("now")
+)
 
 
 def list_upcoming_events(
     session: Session, page: PageRequest, now: datetime
 ) -> tuple[Sequence[Event], str | None]:
-    return SOONEST_FIRST.fetch_page(session, _select_upcoming_events(now), page)
+    return SOONEST_FIRST.fetch_page(session, SELECT_UPCOMING_EVENTS, page, now=now)
 
 
 def list_all_events(session: Session, page: PageRequest) -> tuple[Sequence[Event], str | None]:
@@ -28,8 +31,8 @@ def list_all_events(session: Session, page: PageRequest) -> tuple[Sequence[Event
 
 
 def get_upcoming_event(session: Session, event_id: UUID, now: datetime) -> Event:
-    statement = _select_upcoming_events(now).where(Event.id == event_id)
-    return _require_event(session.scalar(statement), event_id)
+    statement = SELECT_UPCOMING_EVENTS.where(Event.id == event_id)
+    return _require_event(session.scalar(statement, {"now": now}), event_id)
 
 
 def get_event(session: Session, event_id: UUID) -> Event:
@@ -73,10 +76,6 @@ def delete_event(session: Session, event_id: UUID) -> str | None:
     session.delete(event)
     delete_event_broadcast(session, event_id)
     return event.image_key
-
-
-def _select_upcoming_events(now: datetime) -> Select[Event]:
-    return select(Event).where(Event.published_at.is_not(None), Event.ends_at > now)
 
 
 def _require_event(event: Event | None, event_id: UUID) -> Event:

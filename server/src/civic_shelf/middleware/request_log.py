@@ -1,4 +1,4 @@
-"""Logs each request by its route template, and answers unexpected errors."""
+"""Logs writes, failures and slow reads by their route template, and answers unexpected errors."""
 
 import logging
 from time import perf_counter
@@ -6,6 +6,9 @@ from time import perf_counter
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from civic_shelf.error_handlers import convert_unexpected_error, create_error_response
+
+SLOW_REQUEST_MS = 500
+SUCCESSFUL_READ_STATUSES = (200, 206)
 
 logger = logging.getLogger("civic_shelf.request")
 
@@ -38,7 +41,9 @@ class RequestLogMiddleware:
             await create_error_response(api_error)(scope, receive, send_and_record_status)
 
         duration_ms = (perf_counter() - start_time) * 1000
-        logger.info("%s %s %.0f ms", _describe_route(scope), status_code, duration_ms)
+        is_successful_read = scope["method"] == "GET" and status_code in SUCCESSFUL_READ_STATUSES
+        if not is_successful_read or duration_ms >= SLOW_REQUEST_MS:
+            logger.info("%s %s %.0f ms", _describe_route(scope), status_code, duration_ms)
 
 
 def _describe_route(scope: Scope) -> str:

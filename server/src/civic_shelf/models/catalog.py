@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from civic_shelf.models.base import Base, TitleId, UserId, UuidPrimaryKey
 
+COPY_COLUMNS = ("copies_total", "unlimited_copies")
+
 
 class BookFormat(StrEnum):
     PDF = "pdf"
@@ -45,15 +47,16 @@ class Title(Base):
     __table_args__ = (
         CheckConstraint("copies_total BETWEEN 1 AND 500", name="copies_total"),
         CheckConstraint("loan_days >= 1", name="loan_days"),
-        # The last two columns let a substring search scan an index without reading the table.
+        # The columns after id let a substring search scan an index without reading the table.
         Index(None, "active", "published_at", "id", "facet_id", "search_text"),
         Index(None, "active", "sort_title", "id", "facet_id", "search_text"),
         Index(None, "active", "sort_author", "id", "facet_id", "search_text"),
-        Index(None, "facet_id", "published_at", "id"),
-        Index(None, "facet_id", "sort_title", "id"),
-        Index(None, "facet_id", "sort_author", "id"),
-        Index(None, "created_at", "id"),
-        Index(None, "active", "created_at", "id"),
+        Index(None, "active", "created_at", "id", "search_text"),
+        Index(None, "created_at", "id", "search_text"),
+        # Unless an index covers the availability filter, SQLite picks one of another sort order.
+        Index("ix_titles_facet_published_at", "facet_id", "published_at", "id", *COPY_COLUMNS),
+        Index("ix_titles_facet_sort_title", "facet_id", "sort_title", "id", *COPY_COLUMNS),
+        Index("ix_titles_facet_sort_author", "facet_id", "sort_author", "id", *COPY_COLUMNS),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -33,6 +33,11 @@ SELECT_WITH_READ_TIME = select(Notification.__table__, ReadReceipt.read_at).oute
     (ReadReceipt.notification_id == Notification.id)
     & (ReadReceipt.user_id == bindparam("user_id")),
 )
+# Each reads one page from the index; a single statement with OR would sort the whole inbox.
+INBOX_STATEMENTS = (
+    SELECT_WITH_READ_TIME.where(IS_PERSONAL),
+    SELECT_WITH_READ_TIME.where(IS_BROADCAST_SINCE_SIGNUP),
+)
 
 
 def create_notification(
@@ -89,15 +94,11 @@ def delete_event_broadcast(session: Session, event_id: UUID) -> None:
 def list_notifications(
     session: Session, user_id: UUID, page: PageRequest
 ) -> tuple[Sequence[AnyRow], str | None]:
-    statement = NEWEST_FIRST.paginate_statement(
-        SELECT_WITH_READ_TIME, has_cursor=page.cursor is not None
-    )
     parameters = {"user_id": user_id, **NEWEST_FIRST.get_parameters(page)}
-    # Each query reads one page from the index; a single query with OR would sort the whole inbox.
-    rows = [
-        *session.execute(statement.where(IS_PERSONAL), parameters),
-        *session.execute(statement.where(IS_BROADCAST_SINCE_SIGNUP), parameters),
-    ]
+    rows: list[AnyRow] = []
+    for statement in INBOX_STATEMENTS:
+        statement = NEWEST_FIRST.paginate_statement(statement, has_cursor=page.cursor is not None)
+        rows += session.execute(statement, parameters)
     rows.sort(key=lambda row: row.sequence_number, reverse=True)
     return NEWEST_FIRST.split_rows(rows, page)
 

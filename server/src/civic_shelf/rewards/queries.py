@@ -1,9 +1,8 @@
 """Redemptions as readers and librarians see them."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.models import PointEntry, Redemption, RedemptionState, Reward, User
@@ -51,7 +50,8 @@ def get_admin_redemption(session: Session, redemption_id: UUID) -> schemas.Admin
 
 def list_redemptions(session: Session, user_id: UUID, page: PageRequest) -> schemas.RedemptionPage:
     statement = SELECT_REDEMPTIONS.where(Redemption.user_id == user_id)
-    return schemas.RedemptionPage(**_fetch_page(session, statement, NEWEST_FIRST, page))
+    rows, next_cursor = NEWEST_FIRST.fetch_row_page(session, statement, page)
+    return schemas.RedemptionPage(items=rows, next_cursor=next_cursor)
 
 
 def list_admin_redemptions(
@@ -61,13 +61,5 @@ def list_admin_redemptions(
     if state is not None:
         statement = statement.where(Redemption.state == state)
     order = OLDEST_FIRST if state == RedemptionState.PENDING else NEWEST_FIRST
-    return schemas.AdminRedemptionPage(**_fetch_page(session, statement, order, page))
-
-
-def _fetch_page(
-    session: Session, statement: Select[*tuple[Any, ...]], order: Keyset, page: PageRequest
-) -> dict[str, Any]:
-    statement = order.paginate_statement(statement, has_cursor=page.cursor is not None)
-    rows = session.execute(statement, order.get_parameters(page)).all()
-    items, next_cursor = order.split_rows(rows, page)
-    return {"items": items, "next_cursor": next_cursor}
+    rows, next_cursor = order.fetch_row_page(session, statement, page)
+    return schemas.AdminRedemptionPage(items=rows, next_cursor=next_cursor)

@@ -1,17 +1,26 @@
 """Finds the rows that a device has not seen. The session must read one snapshot."""
 
 from dataclasses import dataclass
-from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.models import Annotation, Bookmark, DatabaseIdentity, ReadingState, User
 from civic_shelf.sync.merge import StoredRow
 from civic_shelf.sync.schemas import MAX_ROW_COUNT
 
-StoredRowT = TypeVar("StoredRowT", ReadingState, Bookmark, Annotation)
+SYNCED_MODELS: list[type[StoredRow]] = [ReadingState, Bookmark, Annotation]
+
+SELECT_DATABASE_ID = select(DatabaseIdentity.database_id)
+SELECT_LATEST_REVISION = select(User.sync_revision).where(User.id == bindparam("user_id"))
+NEWER_ROW_STATEMENTS = [
+    select(model)
+    .where(model.user_id == bindparam("user_id"), model.revision > bindparam("cursor"))
+    .order_by(model.revision)
+    .limit(MAX_ROW_COUNT + 1)
+    for model in SYNCED_MODELS
+]
 
 
 @dataclass(frozen=True)
@@ -23,15 +32,13 @@ class PullResult:
 
 def pull_rows(session: Session, user_id: UUID, cursor: int) -> PullResult:
     """Return the oldest revisions after `cursor`, at most MAX_ROW_COUNT of them."""
-    latest_revision = session.scalar(select(User.sync_revision).where(User.id == user_id)) or 0
+    latest_revision = session.scalar(SELECT_LATEST_REVISION, {"user_id": user_id}) or 0
     if cursor >= latest_revision:
         return PullResult([], latest_revision, has_more=False)
 
-    rows: list[StoredRow] = [
-        *_list_newer_rows(session, ReadingState, user_id, cursor),
-        *_list_newer_rows(session, Bookmark, user_id, cursor),
-        *_list_newer_rows(session, Annotation, user_id, cursor),
-    ]
+    rows: list[StoredRow] = []
+    for statement in NEWER_ROW_STATEMENTS:
+        rows += session.scalars(statement, {"user_id": user_id, "cursor": cursor})
     if len(rows) <= MAX_ROW_COUNT:
         return PullResult(rows, latest_revision, has_more=False)
 
@@ -40,16 +47,4 @@ def pull_rows(session: Session, user_id: UUID, cursor: int) -> PullResult:
 
 
 def get_database_id(session: Session) -> UUID:
-    return session.scalars(select(DatabaseIdentity.database_id)).one()
-
-
-def _list_newer_rows(
-    session: Session, model: type[StoredRowT], user_id: UUID, cursor: int
-) -> list[StoredRowT]:
-    statement = (
-        select(model)
-        .where(model.user_id == user_id, model.revision > cursor)
-        .order_by(model.revision)
-        .limit(MAX_ROW_COUNT + 1)
-    )
-    return list(session.scalars(statement))
+    return session.scalars(SELECT_DATABASE_ID).one()

@@ -4,9 +4,8 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import TypeVar
-from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from civic_shelf.models import Annotation, Bookmark, Loan, ReadingState, Title, User
@@ -16,6 +15,14 @@ from civic_shelf.sync.batch import RowBatch, RowT
 from civic_shelf.sync.merge import PushedMark, StoredRow, merge_mark, merge_reading_state
 
 FINISH_PROGRESS = 0.95
+
+SELECT_KNOWN_TITLE_IDS = select(Title.id).where(
+    Title.id.in_(bindparam("title_ids", expanding=True))
+)
+SELECT_READING_STATES = select(ReadingState).where(
+    ReadingState.user_id == bindparam("user_id"),
+    ReadingState.title_id.in_(bindparam("title_ids", expanding=True)),
+)
 
 StoredMarkT = TypeVar("StoredMarkT", Bookmark, Annotation)
 PushedMarkT = TypeVar("PushedMarkT", bound=PushedMark)
@@ -52,11 +59,8 @@ def _store_reading_states(
     if not batch.accepted_rows:
         return []
     _reject_unknown_titles(session, batch)
-    statement = select(ReadingState).where(
-        ReadingState.user_id == user.id,
-        ReadingState.title_id.in_([row.title_id for row in batch.accepted_rows]),
-    )
-    states = {state.title_id: state for state in session.scalars(statement)}
+    parameters = {"user_id": user.id, "title_ids": [row.title_id for row in batch.accepted_rows]}
+    states = {state.title_id: state for state in session.scalars(SELECT_READING_STATES, parameters)}
 
     for row in batch.accepted_rows:
         state = states.get(row.title_id) or ReadingState(
@@ -93,8 +97,8 @@ def _store_marks(
 
 
 def _reject_unknown_titles(session: Session, batch: RowBatch[RowT]) -> None:
-    title_ids = {row.title_id for row in batch.accepted_rows}
-    known_ids: set[UUID] = set(session.scalars(select(Title.id).where(Title.id.in_(title_ids))))
+    title_ids = [row.title_id for row in batch.accepted_rows]
+    known_ids = set(session.scalars(SELECT_KNOWN_TITLE_IDS, {"title_ids": title_ids}))
     batch.reject_not_found(lambda row: row.title_id not in known_ids, "titleId does not exist")
 
 

@@ -88,7 +88,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_titles")),
     )
     op.create_index(
-        op.f("ix_titles_active_created_at_id"), "titles", ["active", "created_at", "id"]
+        op.f("ix_titles_active_created_at_id_search_text"),
+        "titles",
+        ["active", "created_at", "id", "search_text"],
     )
     op.create_index(
         op.f("ix_titles_active_published_at_id_facet_id_search_text"),
@@ -106,15 +108,23 @@ def upgrade() -> None:
         ["active", "sort_title", "id", "facet_id", "search_text"],
     )
     op.create_index(op.f("ix_titles_category_id"), "titles", ["category_id"])
-    op.create_index(op.f("ix_titles_created_at_id"), "titles", ["created_at", "id"])
     op.create_index(
-        op.f("ix_titles_facet_id_published_at_id"), "titles", ["facet_id", "published_at", "id"]
+        op.f("ix_titles_created_at_id_search_text"), "titles", ["created_at", "id", "search_text"]
     )
     op.create_index(
-        op.f("ix_titles_facet_id_sort_author_id"), "titles", ["facet_id", "sort_author", "id"]
+        "ix_titles_facet_published_at",
+        "titles",
+        ["facet_id", "published_at", "id", "copies_total", "unlimited_copies"],
     )
     op.create_index(
-        op.f("ix_titles_facet_id_sort_title_id"), "titles", ["facet_id", "sort_title", "id"]
+        "ix_titles_facet_sort_author",
+        "titles",
+        ["facet_id", "sort_author", "id", "copies_total", "unlimited_copies"],
+    )
+    op.create_index(
+        "ix_titles_facet_sort_title",
+        "titles",
+        ["facet_id", "sort_title", "id", "copies_total", "unlimited_copies"],
     )
     op.create_index(op.f("ix_titles_file_version"), "titles", ["file_version"])
     op.create_table(
