@@ -1,6 +1,6 @@
 export const DEFERRED_PATH_ATTRIBUTE = 'data-deferred-path';
 
-const MAX_EAGER_MEDIA_SIZE = 1.5 * 1024 * 1024;
+const MAX_EAGER_MEDIA_SIZE = 512 * 1024;
 
 /** foliate-js reads every `src` before it shows a chapter, so media past the size limit is left for later. */
 export function deferLargeMedia(doc, section, archive) {
