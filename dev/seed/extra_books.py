@@ -3,13 +3,12 @@
 import re
 from pathlib import Path
 
-from sqlalchemy import select
-
 from civic_shelf.catalog.schemas import TitleCreate
 from civic_shelf.context import AppContext
 from civic_shelf.errors import ApiError
 from civic_shelf.ingest.books import compute_checksum
-from civic_shelf.models import Title
+from civic_shelf.ingest.importing.service import find_title_by_checksum
+from civic_shelf.ingest.importing.sources import BOOK_SUFFIXES
 from dev.seed.catalog import ensure_category, publish_book
 
 # The first pattern that matches a file's name chooses its category.
@@ -25,7 +24,7 @@ CATEGORY_PATTERNS = {
 def add_extra_books(context: AppContext, directory: Path) -> None:
     """Publish each EPUB and PDF whose checksum the library lacks."""
     for path in sorted(directory.iterdir()):
-        if path.suffix.lower() not in (".epub", ".pdf") or is_in_library(context, path):
+        if path.suffix.lower() not in BOOK_SUFFIXES or is_in_library(context, path):
             continue
         category_id = ensure_category(context, choose_category_name(path))
         fields = TitleCreate(
@@ -40,9 +39,8 @@ def add_extra_books(context: AppContext, directory: Path) -> None:
 
 
 def is_in_library(context: AppContext, path: Path) -> bool:
-    statement = select(Title.id).where(Title.file_version == compute_checksum(path))
     with context.database.begin_read() as session:
-        return session.scalar(statement) is not None
+        return find_title_by_checksum(session, compute_checksum(path)) is not None
 
 
 def choose_category_name(path: Path) -> str:

@@ -15,7 +15,10 @@ NUMBER_PATTERN = re.compile(r"\+?\d{1,9}([.,]\d{1,2}|([.,]\d+)?[eE][+-]?\d{1,2})
 CORRUPT_CELL_PATTERN = re.compile(
     r"^#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!)$|[\x00-\x08\x0e-\x1f]"
 )
-LEVEL_PATTERN = re.compile(r"non[- _]?formal|[^\s,;/|]+")
+UNIT_PATTERN = re.compile(r"\s*(copy|copies|days?)$", re.IGNORECASE)
+LEVEL_WORD_PATTERN = re.compile(r"non[\W_]?formal|\w+")
+# As in "Basic and higher education" and "All levels".
+IGNORED_LEVEL_WORDS = {"and", "education", "learning", "level", "levels"}
 COLUMN_NAMES_BY_FIELD = {"copies_total": "copies", "loan_days": "loan days", "name": "category"}
 MAX_QUOTED_VALUE_LENGTH = 40
 
@@ -24,12 +27,14 @@ class RowError(Exception):
     """One row or file cannot be imported."""
 
 
-def parse_title_fields(cells: dict[str, str]) -> schemas.TitleCreate:
+def parse_title_fields(cells: dict[str, str]) -> schemas.TitleUpdate:
+    """Return the fields that `cells` sets. An empty cell sets none."""
     for column_name, cell in cells.items():
         if CORRUPT_CELL_PATTERN.search(cell):
             raise RowError(describe_cell(column_name, cell, "formula error or control character"))
-    values: dict[str, Any] = {name: cells.get(name, "") for name in MAX_TEXT_LENGTHS}
-    values["levels"] = parse_levels(cells.get("levels", ""))
+    values: dict[str, Any] = {name: cells[name] for name in MAX_TEXT_LENGTHS if name in cells}
+    if "levels" in cells:
+        values["levels"] = parse_levels(cells["levels"])
     if cells.get("copies", "").casefold() == "unlimited":
         values["unlimited_copies"] = True
     elif "copies" in cells:
@@ -37,7 +42,7 @@ def parse_title_fields(cells: dict[str, str]) -> schemas.TitleCreate:
     if "loan days" in cells:
         values["loan_days"] = parse_whole_number("loan days", cells["loan days"])
     try:
-        return schemas.TitleCreate(**values)
+        return schemas.TitleUpdate(**values)
     except ValidationError as error:
         raise RowError(describe_validation_error(error)) from error
 
@@ -50,14 +55,15 @@ def parse_category(name: str | None) -> schemas.CategoryCreate | None:
 
 
 def parse_levels(cell: str) -> list[Level]:
-    names = {re.sub("[- _]", "", name) for name in LEVEL_PATTERN.findall(cell.casefold())}
-    if not names <= set(Level):
+    words = {re.sub(r"[\W_]", "", word) for word in LEVEL_WORD_PATTERN.findall(cell.casefold())}
+    if not words <= {*Level, "all", *IGNORED_LEVEL_WORDS}:
         raise RowError(describe_cell("levels", cell, f"expected any of {', '.join(Level)}"))
-    return [level for level in Level if level in names]
+    return [level for level in Level if level in words or "all" in words]
 
 
 def parse_whole_number(column_name: str, cell: str) -> int:
-    if NUMBER_PATTERN.fullmatch(cell) and (number := float(cell.replace(",", "."))).is_integer():
+    text = UNIT_PATTERN.sub("", cell)
+    if NUMBER_PATTERN.fullmatch(text) and (number := float(text.replace(",", "."))).is_integer():
         return int(number)
     raise RowError(describe_cell(column_name, cell, "expected a whole number"))
 

@@ -9,16 +9,12 @@ from enum import StrEnum
 from pathlib import Path
 from shutil import rmtree
 from tempfile import mkdtemp
-from uuid import UUID
 
-from sqlalchemy import exists, select
-from sqlalchemy.orm import Session
-
-from civic_shelf.catalog import categories, schemas, titles
 from civic_shelf.context import AppContext
 from civic_shelf.database import is_storage_full_error
 from civic_shelf.errors import ApiError, StorageFullError
 from civic_shelf.ingest import books
+from civic_shelf.ingest.importing import service
 from civic_shelf.ingest.importing.fields import RowError, parse_category, parse_title_fields
 from civic_shelf.ingest.importing.sources import Source
 from civic_shelf.ingest.storage import create_staging_directory
@@ -42,17 +38,18 @@ class Outcome:
 
 
 @dataclass(frozen=True)
-class NewTitle:
-    fields: schemas.TitleCreate
-    category: schemas.CategoryCreate | None
-    book: books.ParsedBook
+class Candidate:
+    values: service.RowValues
+    checksum: str
+    # A new book, or the draft that already has it and that `values` complete.
+    book: books.ParsedBook | Title
 
 
 @dataclass(frozen=True)
 class Job:
     source: Source
     directory: Path
-    result: Future[NewTitle | None]
+    result: Future[Candidate]
 
 
 class Importer:
@@ -77,21 +74,24 @@ class Importer:
                     yield self.finish_job(jobs.popleft())
             yield from map(self.finish_job, jobs)
 
-    def parse_source(self, source: Source, directory: Path) -> NewTitle | None:
-        """Return None if the library already has the book."""
+    def parse_source(self, source: Source, directory: Path) -> Candidate:
         path, cells = source.get_path(), source.get_cells()
-        fields = parse_title_fields(cells)
-        category = parse_category(cells.get("category", self.default_category))
+        values = service.RowValues(
+            parse_title_fields(cells), parse_category(cells.get("category", self.default_category))
+        )
         file = books.stage_local_file(path, directory)
-        has_checksum = exists().where(Title.file_version == books.compute_checksum(file.path))
+        checksum = books.compute_checksum(file.path)
         with self.context.database.begin_read() as session:
-            if session.scalar(select(has_checksum)):
-                return None
-        return NewTitle(fields, category, books.parse_book(file))
+            title = service.find_title_by_checksum(session, checksum)
+        if title is not None and not service.can_complete_draft(title, values):
+            raise service.DuplicateBookError
+        return Candidate(values, checksum, title or books.parse_book(file))
 
     def finish_job(self, job: Job) -> Outcome:
         try:
-            return self.import_title(job.source, job.result.result())
+            missing_names = self.import_candidate(job.result.result())
+        except service.DuplicateBookError:
+            return Outcome(job.source, Status.SKIPPED, "the library already has this book")
         except (RowError, ApiError, OSError) as error:
             # Every later book would fail alike.
             if isinstance(error, StorageFullError) or is_storage_full_error(error):
@@ -101,37 +101,30 @@ class Importer:
         finally:
             rmtree(job.directory)
 
-    def import_title(self, source: Source, new_title: NewTitle | None) -> Outcome:
-        if new_title is None or new_title.book.checksum in self.checksums:
-            return Outcome(source, Status.SKIPPED, "the library already has this book")
-
-        required_values = {
-            "title": new_title.fields.title or new_title.book.metadata.title,
-            "category": new_title.category,
-        }
-        missing_names = [name for name, value in required_values.items() if not value]
-        if not self.dry_run:
-            self.save_title(new_title, publish=not missing_names)
-        self.checksums.add(new_title.book.checksum)
         if missing_names:
-            return Outcome(source, Status.DRAFT, f"no {' and no '.join(missing_names)}")
-        return Outcome(source, Status.PUBLISHED)
+            return Outcome(job.source, Status.DRAFT, f"no {' and no '.join(missing_names)}")
+        return Outcome(job.source, Status.PUBLISHED)
 
-    def save_title(self, new_title: NewTitle, *, publish: bool) -> None:
-        with (
-            books.store_files(self.context.settings.data_directory, new_title.book) as keys,
-            self.context.database.begin_write() as session,
-        ):
-            now = self.context.get_now()
-            title = titles.create_title(session, new_title.fields, now)
-            books.attach_book(session, title, new_title.book, keys)
-            category_id = resolve_category_id(session, new_title.category)
-            changes = schemas.TitleUpdate(category_id=category_id, active=publish)
-            titles.update_title(session, title, changes, now)
+    def import_candidate(self, candidate: Candidate) -> list[str]:
+        """Return the names of the values that the title lacks for publication."""
+        # A dry run stores nothing, so the database cannot tell it which books it has seen.
+        if candidate.checksum in self.checksums:
+            raise service.DuplicateBookError
+        if not self.dry_run:
+            self.save_candidate(candidate)
+        self.checksums.add(candidate.checksum)
+        if isinstance(candidate.book, Title):
+            return []
+        return service.list_missing_values(candidate.values, candidate.book.metadata.title)
 
-
-def resolve_category_id(session: Session, fields: schemas.CategoryCreate | None) -> UUID | None:
-    if fields is None:
-        return None
-    category = categories.find_category(session, fields.name)
-    return (category or categories.create_category(session, fields)).id
+    def save_candidate(self, candidate: Candidate) -> None:
+        context, book = self.context, candidate.book
+        if isinstance(book, Title):
+            with context.database.begin_write() as session:
+                service.complete_draft(session, book, candidate.values, context.get_now())
+        else:
+            with (
+                books.store_files(context.settings.data_directory, book) as keys,
+                context.database.begin_write() as session,
+            ):
+                service.add_book(session, book, keys, candidate.values, context.get_now())

@@ -1,5 +1,6 @@
 """Reading of a CSV or XLSX sheet into rows of named cells."""
 
+import codecs
 import csv
 import io
 import re
@@ -11,6 +12,7 @@ from pathlib import Path
 from zipfile import BadZipFile
 
 import openpyxl
+from openpyxl.utils.escape import unescape
 
 from civic_shelf.ingest.file_types import ZIP_SIGNATURE
 from civic_shelf.ingest.limits import MAX_SHEET_BYTES
@@ -18,21 +20,20 @@ from civic_shelf.ingest.limits import MAX_SHEET_BYTES
 Table = list[list[str]]
 
 DELIMITERS = ",;\t|"
-# Keyed by the header cell in lower case, without spaces and punctuation.
-COLUMN_NAMES = {
-    "file": "file",
-    "filename": "file",
-    "title": "title",
-    "author": "author",
-    "authors": "author",
-    "publisher": "publisher",
-    "description": "description",
-    "category": "category",
-    "level": "levels",
-    "levels": "levels",
-    "copies": "copies",
-    "copiestotal": "copies",
-    "loandays": "loan days",
+# Each header is in lower case, without spaces and punctuation.
+HEADERS_BY_COLUMN_NAME = {
+    "file": ["file", "filename", "filepath"],
+    "title": ["title", "booktitle"],
+    "author": ["author", "authors"],
+    "publisher": ["publisher"],
+    "description": ["description"],
+    "category": ["category"],
+    "levels": ["levels", "level", "educationlevel", "educationlevels"],
+    "copies": ["copies", "copiestotal", "totalcopies", "numberofcopies", "noofcopies"],
+    "loan days": ["loandays", "loanperiod", "loanperioddays"],
+}
+COLUMN_NAMES_BY_HEADER = {
+    header: name for name, headers in HEADERS_BY_COLUMN_NAME.items() for header in headers
 }
 
 
@@ -42,7 +43,7 @@ class SheetError(Exception):
 
 @dataclass(frozen=True)
 class SheetRow:
-    """`number` counts as a spreadsheet does. `surplus_cells` are the ones under no header."""
+    """`number` counts as a spreadsheet does. `surplus_cells` follow the last named column."""
 
     number: int
     cells: dict[str, str]
@@ -78,20 +79,33 @@ def read_worksheets(data: bytes) -> list[Table]:
             ) as book,
         ):
             for worksheet in book.worksheets:
+                # Some programs record a wrong size, at which openpyxl would stop reading.
+                worksheet.reset_dimensions()
                 rows = worksheet.iter_rows(values_only=True)
-                tables.append([["" if cell is None else str(cell) for cell in row] for row in rows])
+                tables.append([list(map(format_cell, row)) for row in rows])
     except (BadZipFile, KeyError, OSError, SyntaxError, ValueError) as error:
         raise SheetError(f"not a readable XLSX workbook: {error}") from error
     return tables
 
 
-def read_csv(data: bytes) -> Table:
+def format_cell(value: object) -> str:
+    # Excel stores a carriage return as _x000D_.
+    return "" if value is None else unescape(str(value)).replace("\r\n", "\n")
+
+
+def decode_csv(data: bytes) -> str:
+    """A legacy code page is refused, because guessing the wrong one would corrupt every name."""
+    is_utf16 = data.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
     try:
-        text = data.decode("utf-8-sig")
+        return data.decode("utf-16" if is_utf16 else "utf-8-sig")
     except UnicodeDecodeError as error:
         raise SheetError(
             f"byte_offset={error.start} is not UTF-8; save the sheet as CSV UTF-8 or as XLSX"
         ) from error
+
+
+def read_csv(data: bytes) -> Table:
+    text = decode_csv(data)
     reader = csv.reader(
         io.StringIO(text, newline=None),
         delimiter=find_delimiter(text),
@@ -124,7 +138,7 @@ def get_header_score(cells: list[str]) -> int:
 
 
 def get_column_name(header_cell: str) -> str | None:
-    return COLUMN_NAMES.get(re.sub(r"[\W_]", "", header_cell.casefold()))
+    return COLUMN_NAMES_BY_HEADER.get(re.sub(r"[\W_]", "", header_cell.casefold()))
 
 
 def split_table(table: Table) -> Sheet:
@@ -148,9 +162,8 @@ def build_row(number: int, header: list[str], cells: list[str]) -> SheetRow:
     row = SheetRow(number, cells={}, surplus_cells=[])
     for index, raw_cell in enumerate(cells):
         cell = raw_cell.replace("\N{NO-BREAK SPACE}", " ").strip()
-        header_cell = header[index] if index < len(header) else ""
-        if cell and not header_cell:
+        if cell and not any(header[index:]):
             row.surplus_cells.append(cell)
-        elif cell and (name := get_column_name(header_cell)):
+        elif cell and (name := get_column_name(header[index])):
             row.cells[name] = cell
     return row
