@@ -62,7 +62,7 @@ def update_account(user: User, changes: AccountUpdate) -> None:
 
 
 def delete_account(session: Session, user_id: UUID, now: datetime) -> None:
-    """Give back what the user holds, then erase the account. Its other rows follow by cascade."""
+    """Release the user's copies and reward stock, then delete the row; the rest cascades."""
     if lock_librarians(session) == [user_id]:
         raise LastLibrarianError(f"user_id={user_id} is the only librarian")
     user = lock_user(session, user_id)

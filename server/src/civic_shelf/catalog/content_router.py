@@ -1,5 +1,6 @@
 """Covers, and the content of borrowed books."""
 
+from http import HTTPStatus
 from pathlib import Path
 from typing import Annotated, Literal
 from uuid import UUID
@@ -7,13 +8,15 @@ from uuid import UUID
 import aiofiles.os
 from fastapi import APIRouter, Depends, Response
 from fastapi.responses import FileResponse
+from starlette.datastructures import Headers
+from starlette.types import Message, Receive, Scope, Send
 
 from civic_shelf.auth.dependencies import CurrentUser
 from civic_shelf.catalog import queries, schemas
-from civic_shelf.catalog.errors import LoanRequiredError
+from civic_shelf.catalog.errors import LoanRequiredError, RangeNotSatisfiableError
 from civic_shelf.context import Context
 from civic_shelf.database import AnyRow
-from civic_shelf.errors import NotFoundError, describe_errors
+from civic_shelf.errors import InvalidFieldsError, NotFoundError, describe_errors
 from civic_shelf.ingest.limits import MEBIBYTE
 from civic_shelf.ingest.storage import KEY_PATTERN, get_book_path, get_image_path
 from civic_shelf.models import BookFormat
@@ -36,6 +39,17 @@ class BookResponse(FileResponse):
     # Each chunk costs a thread switch, so the 64 KiB default limits throughput.
     chunk_size = MEBIBYTE
 
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_or_raise(message: Message) -> None:
+            # FileResponse would refuse a Range header in plain text instead of {code, message}.
+            if message.get("status") == HTTPStatus.BAD_REQUEST:
+                raise InvalidFieldsError({"Range": "expected bytes=START-END"})
+            if message.get("status") == RangeNotSatisfiableError.status_code:
+                raise RangeNotSatisfiableError(Headers(raw=message["headers"])["Content-Range"])
+            await send(message)
+
+        await super().__call__(scope, receive, send_or_raise)
+
 
 async def require_loan(title_id: UUID, user: CurrentUser, context: Context) -> AnyRow:
     return await queries.fetch_borrowed_file(context.database, title_id, user.id, context.get_now())
@@ -47,8 +61,7 @@ async def require_loan(title_id: UUID, user: CurrentUser, context: Context) -> A
     responses={
         200: {"content": {media_type: {} for media_type in MEDIA_TYPES.values()}},
         206: {"description": "The bytes that the Range header names"},
-        400: {"description": "The Range header is malformed"},
-        416: {"description": "The range starts beyond the end of the file"},
+        **describe_errors(RangeNotSatisfiableError),
     },
 )
 async def get_title_file(

@@ -6,6 +6,15 @@ class LoanRequiredError(ApiError):
     code = "loan_required"
 
 
+class RangeNotSatisfiableError(ApiError):
+    status_code = 416
+    code = "range_not_satisfiable"
+
+    def __init__(self, content_range: str) -> None:
+        super().__init__(f"the range starts beyond the file: content_range={content_range}")
+        self.headers = {"Content-Range": content_range}
+
+
 class TitleIncompleteError(ConflictError):
     code = "title_incomplete"
 

@@ -10,7 +10,6 @@ from typing import Any
 import aiofiles
 from fastapi import Request
 from python_multipart.multipart import parse_options_header
-from starlette.requests import ClientDisconnect
 
 from civic_shelf.errors import InvalidFieldsError
 from civic_shelf.ingest.errors import FileTooLargeError
@@ -78,13 +77,10 @@ async def receive_upload(
 async def read_body(request: Request, max_bytes: int) -> AsyncIterator[bytes]:
     disable_body_limit(request)
     size_bytes = 0
-    try:
-        async for chunk in request.stream():
-            size_bytes += len(chunk)
-            validate_size(size_bytes, max_bytes)
-            yield chunk
-    except ClientDisconnect as error:
-        raise InvalidFieldsError({"file": f"the body ended at size_bytes={size_bytes}"}) from error
+    async for chunk in request.stream():
+        size_bytes += len(chunk)
+        validate_size(size_bytes, max_bytes)
+        yield chunk
 
 
 def validate_size(size_bytes: int, max_bytes: int) -> None:

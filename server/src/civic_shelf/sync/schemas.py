@@ -15,7 +15,7 @@ Locator = Annotated[str, Field(min_length=1, max_length=2_000)]
 Label = Annotated[str, Field(max_length=1_000)]
 Passage = Annotated[str, Field(max_length=10_000)]
 Progress = Annotated[float, Field(ge=0, le=1)]
-SettingValue = Annotated[str, Field(min_length=1, max_length=50)]
+SettingValue = Annotated[str, Field(min_length=1, max_length=200)]
 CollectionName = Literal["readingStates", "bookmarks", "annotations"]
 
 
@@ -47,6 +47,8 @@ class ReadingState(SyncRow):
     def resolve_timestamps(self) -> Self:
         has_settings = any(getattr(self, name) is not None for name in SETTINGS_FIELDS)
         if has_settings and "settings_updated_at" not in self.model_fields_set:
+            if self.updated_at is None:
+                raise ValueError("settingsUpdatedAt or updatedAt is required with text settings")
             self.settings_updated_at = self.updated_at
         if self.locator is None and self.progress is None:
             self.updated_at = None
