@@ -1,5 +1,7 @@
 import asyncio
+import gc
 from contextlib import ExitStack, closing
+from unittest.mock import patch
 
 import pytest
 from fastapi.testclient import TestClient
@@ -7,25 +9,56 @@ from typer.testing import CliRunner
 
 from civic_shelf import cli
 from civic_shelf.app import create_app
+from civic_shelf.database import Database, get_database_url
 from civic_shelf.migrations.runner import migrate_database
 from civic_shelf.scheduler import run_all_jobs
 from tests.support.clock import FakeClock
-from tests.support.databases import build_environment, provision_settings
+from tests.support.databases import (
+    build_environment,
+    build_settings,
+    delete_all_rows,
+    provision_settings,
+)
 from tests.support.factories import Factory
 from tests.support.mail import MailServer
 from tests.support.servers import run_server
 
 
+def pytest_collection_finish():
+    # Otherwise every full garbage collection traverses all the imported modules.
+    gc.freeze()
+
+
 @pytest.fixture(scope="session")
 def template_settings(tmp_path_factory):
-    """A database that is migrated once per worker and copied for each test."""
+    """A database that is migrated once per worker. The others are copies of it."""
     with provision_settings(tmp_path_factory.mktemp("template")) as settings:
         migrate_database(settings)
         yield settings
 
 
+@pytest.fixture(scope="session")
+def shared_database(tmp_path_factory, template_settings):
+    """A worker's tests reuse its connections and compiled statements."""
+    with (
+        provision_settings(tmp_path_factory.mktemp("shared"), template_settings) as settings,
+        closing(Database(settings)) as database,
+    ):
+        yield database
+
+
 @pytest.fixture
-def settings(tmp_path, template_settings):
+def settings(tmp_path, shared_database):
+    """An empty library: a new data directory, and the shared database without its rows."""
+    delete_all_rows(shared_database)
+    (tmp_path / "data").mkdir()
+    database_url = shared_database.url.render_as_string(hide_password=False)
+    return build_settings(tmp_path / "data", database_url)
+
+
+@pytest.fixture
+def isolated_settings(tmp_path, template_settings):
+    """An empty library with its own database, for tests that change more than rows."""
     with provision_settings(tmp_path / "data", template_settings) as settings:
         yield settings
 
@@ -43,20 +76,23 @@ def clock():
 
 
 @pytest.fixture
-def app(settings, clock):
-    app = create_app(settings, clock)
-    with closing(app.state.context.database):
-        yield app
+def database(settings, shared_database):
+    if get_database_url(settings) == shared_database.url:
+        yield shared_database
+    else:
+        with closing(Database(settings)) as database:
+            yield database
+
+
+@pytest.fixture
+def app(settings, database, clock):
+    with patch("civic_shelf.app.Database", return_value=database):
+        return create_app(settings, clock)
 
 
 @pytest.fixture
 def context(app):
     return app.state.context
-
-
-@pytest.fixture
-def database(context):
-    return context.database
 
 
 @pytest.fixture

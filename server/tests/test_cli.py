@@ -50,10 +50,10 @@ def test_serve_refuses_a_database_that_was_never_migrated(run_command, empty_set
     assert "run `civic-shelf migrate`" in result.output
 
 
-def test_serve_refuses_a_database_with_pending_migrations(run_command, settings):
-    command.downgrade(create_alembic_config(settings), "-1")
+def test_serve_refuses_a_database_with_pending_migrations(run_command, isolated_settings):
+    command.downgrade(create_alembic_config(isolated_settings), "-1")
 
-    result = run_command("serve")
+    result = run_command("serve", settings=isolated_settings)
 
     assert result.exit_code == 1
     assert "run `civic-shelf migrate`" in result.output

@@ -5,7 +5,7 @@ import psycopg
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from tests.support.lending import get_error
+from tests.support.responses import get_error, list_invalid_fields
 
 
 def create_sqlite_error(error_code):
@@ -56,5 +56,4 @@ def test_a_malformed_body_is_a_validation_error(client, body, expected_field):
 
     response = client.post("/auth/refresh", content=body, headers=headers)
 
-    assert get_error(response) == (422, "validation_error")
-    assert list(response.json()["fields"]) == [expected_field]
+    assert list_invalid_fields(response) == [expected_field]

@@ -1,10 +1,16 @@
 from io import StringIO
 
+import pytest
 from alembic import command
 from sqlalchemy import CheckConstraint, inspect
 
 from civic_shelf.migrations.runner import create_alembic_config, migrate_database
 from civic_shelf.models import Base
+
+
+@pytest.fixture
+def settings(isolated_settings):
+    return isolated_settings
 
 
 def test_the_migrations_create_the_tables_and_indexes_of_the_models(settings):

@@ -2,6 +2,8 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
+from tests.support.responses import list_invalid_fields
+
 
 @pytest.fixture
 def create_loans(factory, reader):
@@ -45,5 +47,4 @@ def test_a_page_has_30_rows_by_default(reader_client, create_loans):
 def test_an_invalid_page_parameter_is_named(reader_client, name, value):
     response = reader_client.get("/loans", params={name: value})
 
-    assert response.status_code == 422
-    assert list(response.json()["fields"]) == [name]
+    assert list_invalid_fields(response) == [name]

@@ -38,12 +38,15 @@ def test_promotion_with_the_current_password_keeps_sessions(
     assert reader_client.get("/account").json()["role"] == "librarian"
 
 
-def test_promotion_with_a_new_password_locks_out_the_previous_holder(
-    create_librarian, reader, reader_client, client
-):
+def test_promotion_with_a_new_password_revokes_sessions(create_librarian, reader, reader_client):
     create_librarian(reader.email, "a new password")
 
     assert reader_client.get("/account").status_code == 401
+
+
+def test_promotion_sets_the_new_password(create_librarian, reader, client):
+    create_librarian(reader.email, "a new password")
+
     assert get_role(client, reader.email, "a new password") == "librarian"
 
 

@@ -1,12 +1,13 @@
 from collections import Counter
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
-from civic_shelf.models import Base, Reward
+from civic_shelf.models import Base
 from tests.support.factories import PASSWORD
-from tests.support.lending import borrow_title, get_error, join_queue, list_values
+from tests.support.lending import borrow_title, join_queue
+from tests.support.responses import get_error, list_values
+from tests.support.rewards import create_reward, create_user_with_points, post_redemption
 from tests.support.servers import map_concurrently
 
 USER_TABLES = [table for table in Base.metadata.sorted_tables if "user_id" in table.columns]
@@ -91,10 +92,9 @@ def test_deletion_passes_a_reserved_copy_on(
 
 
 def test_deletion_restocks_a_pending_redemption(create_client, factory):
-    client = create_client(factory.create_user(points_balance=50))
-    reward = factory.insert_row(Reward(name="Tote bag", cost=50, stock=1))
-    body = {"id": str(uuid4()), "rewardId": str(reward.id)}
-    client.post("/redemptions", json=body).raise_for_status()
+    client = create_client(create_user_with_points(factory, 50))
+    reward = create_reward(factory, stock=1)
+    post_redemption(client, reward).raise_for_status()
 
     delete_account(client)
 

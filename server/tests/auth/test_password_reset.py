@@ -3,7 +3,7 @@ import re
 import pytest
 
 from civic_shelf.models import OutboxEmail, PasswordReset
-from tests.support.lending import get_error
+from tests.support.responses import get_error
 
 NEW_PASSWORD = "a new password"
 INVALID_RESET_CODE = (400, "invalid_reset_code")

@@ -2,7 +2,7 @@ import pytest
 from jose import jwt
 
 from tests.support.databases import SECRET_KEY
-from tests.support.lending import get_error
+from tests.support.responses import get_error
 
 INVALID_TOKEN = (401, "invalid_token")
 

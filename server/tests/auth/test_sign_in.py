@@ -2,7 +2,7 @@ from collections import Counter
 
 import pytest
 
-from tests.support.lending import get_error
+from tests.support.responses import get_error
 from tests.support.servers import map_concurrently
 
 
@@ -78,12 +78,15 @@ def test_successful_sign_ins_are_not_limited(sign_in):
     assert {sign_in().status_code for _ in range(12)} == {200}
 
 
-def test_parallel_guesses_against_two_processes_get_ten_attempts_in_all(start_server, reader):
-    servers = [start_server(), start_server()]
+def test_parallel_guesses_against_two_processes_get_ten_attempts_in_all(
+    start_server, client, reader
+):
+    clients = [start_server().client, client]
     body = {"email": reader.email, "password": "wrong password"}
 
-    responses = map_concurrently(
-        lambda server: server.client.post("/auth/login", json=body), servers * 15
-    )
+    with client:
+        responses = map_concurrently(
+            lambda client: client.post("/auth/login", json=body), clients * 15
+        )
 
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 20}

@@ -4,7 +4,7 @@ import pytest
 
 from civic_shelf.auth.throttle import AuthThrottle
 from civic_shelf.models import User
-from tests.support.lending import get_error
+from tests.support.responses import get_error, list_invalid_fields
 
 SIGNUP = {"email": "student@example.org", "password": "ballot box", "displayName": "Student"}
 
@@ -69,8 +69,7 @@ def test_an_email_that_differs_in_case_or_spaces_is_a_duplicate(client):
 def test_signup_names_the_invalid_field(client, field_name, value):
     response = client.post("/auth/signup", json=SIGNUP | {field_name: value})
 
-    assert get_error(response) == (422, "validation_error")
-    assert list(response.json()["fields"]) == [field_name]
+    assert list_invalid_fields(response) == [field_name]
 
 
 def test_a_school_of_300_signs_up_from_one_address(client):

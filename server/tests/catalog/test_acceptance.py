@@ -1,5 +1,6 @@
 from tests.support.books import build_pdf
 from tests.support.library import create_draft, upload_book
+from tests.support.responses import list_items
 
 
 def test_check_1_empty_library(librarian_client, reader_client):
@@ -8,7 +9,7 @@ def test_check_1_empty_library(librarian_client, reader_client):
     upload_book(librarian_client, title_id, build_pdf(title="Polling Day"))
     librarian_client.patch(f"/admin/titles/{title_id}", json={"active": True})
 
-    (title,) = reader_client.get("/titles", params={"categoryId": category["id"]}).json()["items"]
+    (title,) = list_items(reader_client, "/titles", categoryId=category["id"])
 
     assert (title["title"], title["format"]) == ("Polling Day", "pdf")
     assert (title["copiesAvailable"], title["copiesTotal"]) == (1, 1)

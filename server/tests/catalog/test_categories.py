@@ -2,21 +2,15 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.library import (
-    create_category,
-    create_draft,
-    get_error,
-    list_all_items,
-    list_values,
-    publish_title,
-)
+from tests.support.library import create_category, create_draft, publish_title
+from tests.support.responses import get_error, list_items, list_values
 
 
 def test_lists_categories_in_creation_order(context, reader_client):
     for name in ("Law", "Basics", "Rights"):
         create_category(context, name)
 
-    items = list_all_items(reader_client, "/categories", limit=2)
+    items = list_items(reader_client, "/categories", limit=2)
 
     assert [item["name"] for item in items] == ["Law", "Basics", "Rights"]
 
@@ -31,9 +25,9 @@ def test_counts_active_titles_by_level(context, reader_client, parameters, expec
         publish_title(context, category_id=category.id, levels=levels)
     publish_title(context, category_id=category.id, levels=["basic"], active=False)
 
-    response = reader_client.get("/categories", params=parameters)
+    counts = list_values(reader_client, "/categories", "titleCount", **parameters)
 
-    assert list_values(response, "titleCount") == [expected]
+    assert counts == [expected]
 
 
 def test_count_follows_a_title_to_another_category(context, librarian_client):
@@ -42,7 +36,7 @@ def test_count_follows_a_title_to_another_category(context, librarian_client):
 
     librarian_client.patch(f"/admin/titles/{title.id}", json={"categoryId": str(destination.id)})
 
-    assert list_values(librarian_client.get("/categories"), "titleCount") == [0, 1]
+    assert list_values(librarian_client, "/categories", "titleCount") == [0, 1]
 
 
 def test_count_drops_when_a_title_is_deactivated(context, librarian_client):
@@ -50,7 +44,7 @@ def test_count_drops_when_a_title_is_deactivated(context, librarian_client):
 
     librarian_client.patch(f"/admin/titles/{title.id}", json={"active": False})
 
-    assert list_values(librarian_client.get("/categories"), "titleCount") == [0]
+    assert list_values(librarian_client, "/categories", "titleCount") == [0]
 
 
 def test_each_category_shows_its_two_newest_titles(context, clock, reader_client):
@@ -60,7 +54,7 @@ def test_each_category_shows_its_two_newest_titles(context, clock, reader_client
         clock.advance(seconds=1)
     publish_title(context, title="Elsewhere")
 
-    cover_titles = list_values(reader_client.get("/categories"), "coverTitles")
+    cover_titles = list_values(reader_client, "/categories", "coverTitles")
 
     names = [[title["title"] for title in titles] for titles in cover_titles]
     assert names == [["Newest", "Newer"], ["Elsewhere"]]
@@ -105,7 +99,7 @@ def test_reordering_puts_unlisted_categories_last(context, librarian_client):
 
     librarian_client.put("/admin/categories/order", json={"ids": [ids[3], ids[1]]})
 
-    assert list_values(librarian_client.get("/admin/categories"), "name") == ["D", "B", "A", "C"]
+    assert list_values(librarian_client, "/admin/categories", "name") == ["D", "B", "A", "C"]
 
 
 def test_refuses_to_reorder_an_unknown_category(librarian_client):
@@ -121,7 +115,7 @@ def test_deletes_a_category_whose_titles_have_moved(context, librarian_client):
 
     librarian_client.delete(f"/admin/categories/{title.category_id}")
 
-    assert list_values(librarian_client.get("/categories"), "name") == ["Law"]
+    assert list_values(librarian_client, "/categories", "name") == ["Law"]
 
 
 def test_refuses_to_delete_a_category_with_a_draft(context, librarian_client):

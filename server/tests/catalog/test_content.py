@@ -1,13 +1,8 @@
 import pytest
 
 from tests.support.books import build_epub, build_pdf
-from tests.support.library import (
-    get_error,
-    lend_title,
-    list_all_items,
-    upload_book,
-    upload_to_new_draft,
-)
+from tests.support.library import lend_title, upload_book, upload_to_new_draft
+from tests.support.responses import get_error, list_items
 
 BOOK = build_epub()
 
@@ -34,6 +29,16 @@ def test_serves_a_byte_range(title, reader_client):
 
     assert (response.status_code, response.content) == (206, BOOK[10:20])
     assert response.headers["content-range"] == f"bytes 10-19/{len(BOOK)}"
+
+
+@pytest.mark.parametrize(
+    ("byte_range", "expected"),
+    [("bytes=9999999-", (416, "range_not_satisfiable")), ("bytes=9-1", (422, "validation_error"))],
+)
+def test_refuses_an_invalid_range_with_an_error_code(title, reader_client, byte_range, expected):
+    response = reader_client.get(f"/titles/{title['id']}/file", headers={"Range": byte_range})
+
+    assert get_error(response) == expected
 
 
 def test_range_of_a_replaced_file_returns_the_whole_new_one(title, reader_client, librarian_client):
@@ -70,7 +75,7 @@ def test_lists_every_page_of_a_pdf(factory, reader, reader_client, librarian_cli
     title = upload_to_new_draft(librarian_client, build_pdf(["First.", "", "Third."])).json()
     lend_title(factory, reader, title["id"])
 
-    pages = list_all_items(reader_client, f"/titles/{title['id']}/text", limit=2)
+    pages = list_items(reader_client, f"/titles/{title['id']}/text", limit=2)
 
     assert pages == [
         {"pageNumber": 1, "text": "First."},
@@ -80,4 +85,4 @@ def test_lists_every_page_of_a_pdf(factory, reader, reader_client, librarian_cli
 
 
 def test_epub_has_no_page_text(title, reader_client):
-    assert list_all_items(reader_client, f"/titles/{title['id']}/text") == []
+    assert list_items(reader_client, f"/titles/{title['id']}/text") == []

@@ -1,4 +1,4 @@
-from tests.support.library import get_error
+from tests.support.responses import get_error
 
 
 def test_reports_availability_and_queue_length(factory, reader_client):

@@ -8,12 +8,11 @@ from tests.support.books import build_epub_with_cover, build_image
 from tests.support.library import (
     create_category,
     create_draft,
-    get_error,
     list_stored_files,
-    list_values,
     publish_title,
     upload_to_new_draft,
 )
+from tests.support.responses import get_error, list_invalid_fields, list_values
 
 
 def test_empty_body_creates_a_draft_with_defaults(librarian_client):
@@ -28,7 +27,7 @@ def test_repeating_an_id_creates_one_title(librarian_client):
 
     create_draft(librarian_client, id=title_id, title="Second")
 
-    assert list_values(librarian_client.get("/admin/titles")) == ["First"]
+    assert list_values(librarian_client, "/admin/titles", "title") == ["First"]
 
 
 @pytest.mark.parametrize(
@@ -46,7 +45,7 @@ def test_repeating_an_id_creates_one_title(librarian_client):
 def test_names_an_invalid_field(librarian_client, field_name, value):
     response = librarian_client.post("/admin/titles", json={field_name: value})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [field_name])
+    assert list_invalid_fields(response) == [field_name]
 
 
 def test_update_keeps_the_fields_that_it_omits(context, librarian_client):
@@ -63,7 +62,7 @@ def test_renamed_title_is_found_by_its_new_name(context, librarian_client):
 
     librarian_client.patch(f"/admin/titles/{title.id}", json={"title": "Recounts"})
 
-    assert list_values(librarian_client.get("/titles?query=recount")) == ["Recounts"]
+    assert list_values(librarian_client, "/titles?query=recount", "title") == ["Recounts"]
 
 
 def test_stores_the_longest_title_and_author_in_four_byte_characters(librarian_client):
@@ -71,7 +70,7 @@ def test_stores_the_longest_title_and_author_in_four_byte_characters(librarian_c
 
     create_draft(librarian_client, title=text[:500], author=text[500:])
 
-    assert list_values(librarian_client.get("/admin/titles")) == [text[:500]]
+    assert list_values(librarian_client, "/admin/titles", "title") == [text[:500]]
 
 
 def test_refuses_to_publish_without_a_file(context, librarian_client):
@@ -134,7 +133,7 @@ def test_filters_the_admin_list(context, clock, librarian_client, parameters, ex
     clock.advance(seconds=1)
     create_draft(librarian_client, title="Draft")
 
-    assert list_values(librarian_client.get("/admin/titles", params=parameters)) == expected
+    assert list_values(librarian_client, "/admin/titles", "title", **parameters) == expected
 
 
 def test_deleting_a_draft_removes_its_files_and_text(settings, factory, librarian_client):

@@ -5,22 +5,26 @@ from uuid import uuid4
 import pytest
 
 from civic_shelf.models import Hold, Loan
-from tests.support.lending import borrow_title, get_error, join_queue
+from tests.support.lending import borrow_title, join_queue
+from tests.support.responses import get_error
 from tests.support.servers import map_concurrently
 
 CREATED = (201, None)
 
 
-@pytest.mark.parametrize("server_count", [1, 2])
-def test_200_concurrent_borrows_of_5_copies_create_5_loans(start_server, factory, server_count):
+@pytest.mark.parametrize("process_count", [1, 2])
+def test_200_concurrent_borrows_of_5_copies_create_5_loans(
+    start_server, client, factory, process_count
+):
     title = factory.create_title(copies_total=5)
     headers = [factory.create_headers(factory.create_user()) for _ in range(200)]
-    servers = [start_server() for _ in range(server_count)]
+    clients = [start_server().client, client]
 
     def borrow_as_reader(index):
-        return borrow_title(servers[index % server_count].client, title, headers=headers[index])
+        return borrow_title(clients[index % process_count], title, headers=headers[index])
 
-    responses = map_concurrently(borrow_as_reader, range(200))
+    with client:
+        responses = map_concurrently(borrow_as_reader, range(200))
 
     assert Counter(map(get_error, responses)) == {CREATED: 5, (409, "no_copies"): 195}
     assert len(factory.list_rows(Loan)) == 5

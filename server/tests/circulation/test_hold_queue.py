@@ -2,7 +2,8 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.support.lending import borrow_title, get_error, list_items, list_values
+from tests.support.lending import borrow_title
+from tests.support.responses import get_error, list_items, list_values
 
 
 @pytest.fixture

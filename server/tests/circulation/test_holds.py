@@ -1,4 +1,5 @@
-from tests.support.lending import borrow_title, get_error, join_queue, list_items, list_values
+from tests.support.lending import borrow_title, join_queue
+from tests.support.responses import get_error, list_items, list_values
 
 
 def list_positions(clients):

@@ -1,7 +1,7 @@
 import pytest
 
 from civic_shelf.models import Notification
-from tests.support.lending import list_values
+from tests.support.responses import list_values
 from tests.support.servers import map_concurrently
 
 

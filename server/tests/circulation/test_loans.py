@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from civic_shelf.models import Loan
-from tests.support.lending import borrow_title, get_error, list_items, list_values
+from tests.support.lending import borrow_title
+from tests.support.responses import get_error, list_items, list_values
 
 
 @pytest.mark.parametrize("loan_days", [14, 7])

@@ -2,7 +2,8 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.support.lending import get_error, join_queue, list_items
+from tests.support.lending import join_queue
+from tests.support.responses import get_error, list_items
 
 
 def renew_loan(client, loan):

@@ -15,7 +15,7 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from civic_shelf.accounts.service import create_user, delete_account
 from civic_shelf.circulation import queries, service
@@ -29,6 +29,15 @@ SEED = 20270108
 USER_COUNT = 6
 # A three-day loan is renewable at once, so renewals often meet a queue.
 LOAN_DAYS_PER_TITLE = [3, 5]
+
+SELECT_LOANS = select(Loan.id, Loan.due_at).filter_by(
+    title_id=bindparam("title_id"), state="active"
+)
+SELECT_HOLDS = (
+    select(Hold.id, Hold.state, Hold.expires_at)
+    .filter_by(title_id=bindparam("title_id"))
+    .order_by(Hold.id)
+)
 
 user_indexes = strategies.integers(0, USER_COUNT - 1)
 title_indexes = strategies.integers(0, len(LOAN_DAYS_PER_TITLE) - 1)
@@ -173,8 +182,8 @@ class CirculationMachine(RuleBasedStateMachine):
             check_transition(before, self.take_snapshot(title))
 
     def take_snapshot(self, title):
-        loans = self.list_rows(Loan, Loan.title_id == title.id, Loan.state == "active")
-        holds = self.list_rows(Hold, Hold.title_id == title.id)
+        loans = self.session.execute(SELECT_LOANS, {"title_id": title.id}).all()
+        holds = self.session.execute(SELECT_HOLDS, {"title_id": title.id}).all()
         now = self.clock.now
         return TitleSnapshot(
             capacity=math.inf if title.unlimited_copies else title.copies_total,
@@ -185,11 +194,9 @@ class CirculationMachine(RuleBasedStateMachine):
             waiting_hold_ids=[hold.id for hold in holds if hold.state == "waiting"],
         )
 
-    def list_rows(self, model, *conditions):
-        return self.session.scalars(select(model).where(*conditions).order_by(model.id)).all()
-
     def pick_row(self, model, states, row_index):
-        rows = self.list_rows(model, model.state.in_(states))
+        statement = select(model).where(model.state.in_(states)).order_by(model.id)
+        rows = self.session.scalars(statement).all()
         return rows[row_index % len(rows)] if rows else None
 
     def list_overdue_title_ids(self):

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.lending import join_queue, list_values
+from tests.support.lending import join_queue
+from tests.support.responses import list_values
 
 
 @pytest.mark.parametrize(

@@ -4,6 +4,7 @@ import pytest
 
 from civic_shelf.models import Event
 from tests.support.events import create_event
+from tests.support.responses import list_invalid_fields, list_items
 
 EVENT_BODY = {
     "title": "Teaching first-time voters",
@@ -16,10 +17,6 @@ EVENT_BODY = {
 @pytest.fixture
 def draft_path(factory, clock):
     return f"/admin/events/{create_event(factory, clock.now, published_at=None).id}"
-
-
-def list_notifications(client):
-    return client.get("/notifications").json()["items"]
 
 
 def test_new_event_is_a_draft(librarian_client):
@@ -50,7 +47,7 @@ def test_repeated_creation_with_one_id_inserts_one_row(factory, librarian_client
 def test_invalid_field_is_named(librarian_client, field, value):
     response = librarian_client.post("/admin/events", json={**EVENT_BODY, field: value})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
 
 
 def test_update_changes_only_the_fields_sent(librarian_client, draft_path):
@@ -64,13 +61,13 @@ def test_update_changes_only_the_fields_sent(librarian_client, draft_path):
 def test_update_cannot_move_the_start_past_the_end(librarian_client, draft_path):
     response = librarian_client.patch(draft_path, json={"startsAt": "2999-01-01T00:00:00Z"})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, ["endsAt"])
+    assert list_invalid_fields(response) == ["endsAt"]
 
 
 def test_publishing_lists_the_event(librarian_client, reader_client, draft_path):
     event = librarian_client.post(f"{draft_path}/publish").json()
 
-    assert reader_client.get("/events").json()["items"] == [event]
+    assert list_items(reader_client, "/events") == [event]
 
 
 def test_only_the_first_publication_notifies(librarian_client, reader_client, draft_path):
@@ -79,7 +76,7 @@ def test_only_the_first_publication_notifies(librarian_client, reader_client, dr
 
     librarian_client.post(f"{draft_path}/publish").raise_for_status()
 
-    (notification,) = list_notifications(reader_client)
+    (notification,) = list_items(reader_client, "/notifications")
     assert (notification["type"], notification["refId"]) == ("event", event["id"])
 
 
@@ -90,7 +87,7 @@ def test_publishing_an_ended_event_notifies_nobody(
 
     librarian_client.post(f"{draft_path}/publish").raise_for_status()
 
-    assert list_notifications(reader_client) == []
+    assert list_items(reader_client, "/notifications") == []
 
 
 def test_deleting_removes_the_event_and_its_inbox_item(librarian_client, reader_client, draft_path):
@@ -99,7 +96,7 @@ def test_deleting_removes_the_event_and_its_inbox_item(librarian_client, reader_
     librarian_client.delete(draft_path)
 
     assert librarian_client.get(draft_path).status_code == 404
-    assert list_notifications(reader_client) == []
+    assert list_items(reader_client, "/notifications") == []
 
 
 def test_repeated_deletion_succeeds(librarian_client, draft_path):

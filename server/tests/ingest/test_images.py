@@ -5,7 +5,8 @@ from PIL import ExifTags, Image
 
 from civic_shelf.ingest.limits import MAX_IMAGE_BYTES
 from tests.support.books import build_epub_with_cover, build_image
-from tests.support.library import create_draft, get_error, list_stored_files, upload_to_new_draft
+from tests.support.library import create_draft, list_stored_files, upload_to_new_draft
+from tests.support.responses import get_error
 
 HUGE_IMAGE = build_image((9000, 9000), color=0, mode="1")
 

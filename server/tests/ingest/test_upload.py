@@ -4,13 +4,8 @@ import pytest
 
 from civic_shelf.ingest.limits import MAX_BOOK_BYTES
 from tests.support.books import build_epub, build_epub_with_cover, build_image, build_pdf
-from tests.support.library import (
-    create_draft,
-    get_error,
-    list_stored_files,
-    upload_book,
-    upload_to_new_draft,
-)
+from tests.support.library import create_draft, list_stored_files, upload_book, upload_to_new_draft
+from tests.support.responses import get_error
 
 EPUB = build_epub()
 PDF = build_pdf(["One", "Two", "Three"])

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.lending import get_error
+from tests.support.responses import get_error
 
 LIMIT_BYTES = 2 * 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}

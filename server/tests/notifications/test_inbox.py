@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from civic_shelf.models import ReadReceipt
-from tests.support.lending import list_items, list_values
+from tests.support.responses import list_items, list_values
 
 
 def list_subjects(client):

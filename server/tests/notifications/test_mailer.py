@@ -1,15 +1,15 @@
 import pytest
 
 from civic_shelf.models import OutboxEmail
-from tests.support.lending import list_values
 from tests.support.mail import ACCEPTED_REPLY
+from tests.support.responses import list_values
 from tests.support.servers import map_concurrently, wait_until
 
 BOOK_TITLE = "The Opposition Handbook"
 
 
 @pytest.fixture
-def make_hold_ready(create_client, factory):
+def create_ready_hold(create_client, factory):
     """Return a function that queues a user, then has the borrower return the copy."""
 
     def queue_and_return(user):
@@ -25,23 +25,23 @@ def list_recipients(mail_server):
     return [message["To"] for message in mail_server.messages]
 
 
-def test_the_running_scheduler_emails_a_ready_hold(make_hold_ready, reader, mail_server, client):
+def test_the_running_scheduler_emails_a_ready_hold(create_ready_hold, reader, mail_server, client):
     with client:
-        make_hold_ready(reader)
+        create_ready_hold(reader)
 
         assert wait_until(lambda: list_recipients(mail_server)) == [reader.email]
 
 
-def test_the_email_does_not_name_the_book(make_hold_ready, reader, mail_server, run_jobs):
-    make_hold_ready(reader)
+def test_the_email_does_not_name_the_book(create_ready_hold, reader, mail_server, run_jobs):
+    create_ready_hold(reader)
 
     run_jobs()
 
     assert BOOK_TITLE not in mail_server.messages[0].as_string()
 
 
-def test_the_queue_toggle_silences_the_email(make_hold_ready, factory, mail_server, run_jobs):
-    make_hold_ready(factory.create_user(push_queue=False))
+def test_the_queue_toggle_silences_the_email(create_ready_hold, factory, mail_server, run_jobs):
+    create_ready_hold(factory.create_user(push_queue=False))
 
     run_jobs()
 
@@ -49,11 +49,11 @@ def test_the_queue_toggle_silences_the_email(make_hold_ready, factory, mail_serv
 
 
 def test_concurrent_schedulers_send_each_email_once(
-    make_hold_ready, factory, mail_server, run_jobs
+    create_ready_hold, factory, mail_server, run_jobs
 ):
     users = [factory.create_user() for _ in range(3)]
     for user in users:
-        make_hold_ready(user)
+        create_ready_hold(user)
 
     map_concurrently(lambda _: run_jobs(), range(4))
 
@@ -61,11 +61,11 @@ def test_concurrent_schedulers_send_each_email_once(
 
 
 def test_a_mail_server_that_is_down_affects_neither_the_request_nor_the_inbox(
-    make_hold_ready, reader, reader_client, mail_server, run_jobs
+    create_ready_hold, reader, reader_client, mail_server, run_jobs
 ):
     mail_server.stop()
 
-    response = make_hold_ready(reader)
+    response = create_ready_hold(reader)
     run_jobs()
 
     assert response.status_code == 204
@@ -73,10 +73,10 @@ def test_a_mail_server_that_is_down_affects_neither_the_request_nor_the_inbox(
 
 
 def test_an_email_is_sent_once_when_the_mail_server_recovers(
-    make_hold_ready, reader, mail_server, run_jobs, clock
+    create_ready_hold, reader, mail_server, run_jobs, clock
 ):
     mail_server.stop()
-    make_hold_ready(reader)
+    create_ready_hold(reader)
     run_jobs()
 
     mail_server.start()
@@ -91,10 +91,10 @@ def test_an_email_is_sent_once_when_the_mail_server_recovers(
     ("reply", "expected_count"), [("451 Try again later", 1), ("550 No such mailbox", 0)]
 )
 def test_only_a_temporary_refusal_is_retried(
-    make_hold_ready, reader, mail_server, run_jobs, clock, reply, expected_count
+    create_ready_hold, reader, mail_server, run_jobs, clock, reply, expected_count
 ):
     mail_server.recipient_reply = reply
-    make_hold_ready(reader)
+    create_ready_hold(reader)
     run_jobs()
 
     mail_server.recipient_reply = ACCEPTED_REPLY
@@ -105,10 +105,10 @@ def test_only_a_temporary_refusal_is_retried(
 
 
 def test_a_refusal_is_logged_without_the_recipient(
-    make_hold_ready, reader, mail_server, run_jobs, caplog
+    create_ready_hold, reader, mail_server, run_jobs, caplog
 ):
     mail_server.recipient_reply = f"550 {reader.email} is unknown"
-    make_hold_ready(reader)
+    create_ready_hold(reader)
 
     run_jobs()
 
@@ -117,9 +117,9 @@ def test_a_refusal_is_logged_without_the_recipient(
 
 
 def test_an_email_is_dropped_once_its_hold_has_lapsed(
-    make_hold_ready, reader, mail_server, run_jobs, clock, factory
+    create_ready_hold, reader, mail_server, run_jobs, clock, factory
 ):
-    make_hold_ready(reader)
+    create_ready_hold(reader)
     clock.advance(hours=48)
 
     run_jobs()

@@ -1,8 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
+from tests.support.lending import borrow_title
 from tests.support.reading_data import build_position, post_sync
+from tests.support.responses import list_items
 from tests.support.rewards import create_reward, post_redemption
 
 
@@ -10,7 +10,7 @@ from tests.support.rewards import create_reward, post_redemption
 def _history(factory, clock, reader_client, librarian_client):
     """Borrow, finish, redeem and have the redemption rejected, a minute apart."""
     title = factory.create_title(title="Know Your Rights")
-    reader_client.post("/loans", json={"id": str(uuid4()), "titleId": str(title.id)})
+    borrow_title(reader_client, title)
     clock.advance(minutes=1)
     post_sync(reader_client, readingStates=[build_position(title, 1)])
     clock.advance(minutes=1)
@@ -24,7 +24,7 @@ pytestmark = pytest.mark.usefixtures("_history")
 
 
 def test_history_lists_each_change_newest_first(reader_client):
-    entries = reader_client.get("/points").json()["items"]
+    entries = list_items(reader_client, "/points")
 
     assert [(entry["reason"], entry["delta"], entry["subject"]) for entry in entries] == [
         ("refund", 10, "Bookmark set"),

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from civic_shelf.models import Reward
+from tests.support.responses import list_invalid_fields, list_values
 from tests.support.rewards import create_reward
 
 REWARD_BODY = {
@@ -14,22 +15,18 @@ REWARD_BODY = {
 }
 
 
-def list_names(client, path):
-    return [reward["name"] for reward in client.get(path).json()["items"]]
-
-
 def test_reader_sees_active_rewards_cheapest_first(factory, reader_client):
     create_reward(factory, name="Ticket", cost=100)
     create_reward(factory, name="Bookmark", cost=25, stock=0)
     create_reward(factory, name="Withdrawn", active=False)
 
-    assert list_names(reader_client, "/rewards") == ["Bookmark", "Ticket"]
+    assert list_values(reader_client, "/rewards", "name") == ["Bookmark", "Ticket"]
 
 
 def test_librarian_also_sees_inactive_rewards(factory, librarian_client):
     create_reward(factory, name="Withdrawn", active=False)
 
-    assert list_names(librarian_client, "/admin/rewards") == ["Withdrawn"]
+    assert list_values(librarian_client, "/admin/rewards", "name") == ["Withdrawn"]
 
 
 def test_created_reward_is_active(librarian_client):
@@ -55,7 +52,7 @@ def test_repeated_creation_with_one_id_inserts_one_row(factory, librarian_client
 def test_invalid_field_is_named(librarian_client, field, value):
     response = librarian_client.post("/admin/rewards", json={**REWARD_BODY, field: value})
 
-    assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
 
 
 def test_update_changes_only_the_fields_sent(factory, librarian_client):

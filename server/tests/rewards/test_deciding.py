@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from civic_shelf.models import Role
+from tests.support.responses import get_error, list_items
 from tests.support.rewards import create_point_entry, create_user_with_points, post_redemption
 from tests.support.servers import map_concurrently
 
@@ -17,10 +18,6 @@ def redemption_id(reader_client, reward):
 
 def patch_state(client, redemption_id, state):
     return client.patch(f"/admin/redemptions/{redemption_id}", json={"state": state})
-
-
-def list_redemptions(client, **parameters):
-    return client.get("/admin/redemptions", params=parameters).json()["items"]
 
 
 @pytest.mark.parametrize(
@@ -57,7 +54,7 @@ def test_decision_is_final(librarian_client, redemption_id, first_state):
 
     response = patch_state(librarian_client, redemption_id, "rejected")
 
-    assert (response.status_code, response.json()["code"]) == (409, "redemption_not_pending")
+    assert get_error(response) == (409, "redemption_not_pending")
 
 
 def test_concurrent_rejections_refund_once(factory, librarian_client, reader, redemption_id):
@@ -75,7 +72,7 @@ def test_librarian_cannot_decide_their_own_redemption(factory, create_client, re
 
     response = patch_state(client, redemption_id, "fulfilled")
 
-    assert (response.status_code, response.json()["code"]) == (403, "own_redemption")
+    assert get_error(response) == (403, "own_redemption")
 
 
 def test_pending_is_not_a_decision(librarian_client, redemption_id):
@@ -89,7 +86,7 @@ def test_unknown_redemption_is_not_found(librarian_client):
 def test_decision_notifies_the_reader(librarian_client, reader_client, reward, redemption_id):
     patch_state(librarian_client, redemption_id, "fulfilled")
 
-    (notification,) = reader_client.get("/notifications").json()["items"]
+    (notification,) = list_items(reader_client, "/notifications")
 
     assert (notification["type"], notification["subject"]) == ("redemption", reward.name)
 
@@ -102,7 +99,7 @@ def test_pending_queue_is_oldest_first(factory, clock, create_client, librarian_
         ids.append(post_redemption(client, reward).json()["id"])
     patch_state(librarian_client, ids[1], "fulfilled")
 
-    queue = list_redemptions(librarian_client, state="pending")
+    queue = list_items(librarian_client, "/admin/redemptions", state="pending")
 
     assert [redemption["id"] for redemption in queue] == [ids[0], ids[2]]
 
@@ -114,7 +111,7 @@ def test_librarian_sees_the_points_earned_and_over_how_many_days(
     create_point_entry(factory, reader, delta=5, created_at=clock.now - timedelta(days=3))
     create_point_entry(factory, reader, delta=20, created_at=clock.now - timedelta(days=3))
 
-    (redemption,) = list_redemptions(librarian_client)
+    (redemption,) = list_items(librarian_client, "/admin/redemptions")
 
     assert redemption["readerName"] == reader.display_name
     assert (redemption["pointsEarned"], redemption["earningDayCount"]) == (85, 2)
@@ -122,8 +119,8 @@ def test_librarian_sees_the_points_earned_and_over_how_many_days(
 
 @pytest.mark.usefixtures("redemption_id")
 def test_later_borrowing_is_invisible_to_the_librarian(factory, clock, librarian_client, reader):
-    original = list_redemptions(librarian_client)
+    original = list_items(librarian_client, "/admin/redemptions")
 
     create_point_entry(factory, reader, created_at=clock.now + timedelta(days=1))
 
-    assert list_redemptions(librarian_client) == original
+    assert list_items(librarian_client, "/admin/redemptions") == original

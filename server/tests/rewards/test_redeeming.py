@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from civic_shelf.models import Redemption
+from tests.support.responses import get_error, list_items
 from tests.support.rewards import create_reward, create_user_with_points, post_redemption
 from tests.support.servers import map_concurrently
 
@@ -38,7 +39,7 @@ def test_redemption_has_a_short_claim_code(reader_client, reward):
 def test_refusal_charges_nothing(factory, reader, reader_client, reward_fields, expected_error):
     response = post_redemption(reader_client, create_reward(factory, **reward_fields))
 
-    assert (response.status_code, response.json()["code"]) == expected_error
+    assert get_error(response) == expected_error
     assert factory.reload_row(reader).points_balance == 60
 
 
@@ -63,7 +64,7 @@ def test_list_has_only_the_users_redemptions(factory, create_client, reader_clie
     post_redemption(create_client(create_user_with_points(factory, 50)), reward)
     redemption = post_redemption(reader_client, reward).json()
 
-    assert reader_client.get("/redemptions").json()["items"] == [redemption]
+    assert list_items(reader_client, "/redemptions") == [redemption]
 
 
 def test_50_concurrent_redemptions_of_a_stock_of_1_create_one(factory, create_client):

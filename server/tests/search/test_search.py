@@ -2,13 +2,8 @@ import pytest
 
 from civic_shelf.search import index
 from tests.support.books import build_epub, build_pdf
-from tests.support.library import (
-    get_error,
-    list_all_items,
-    publish_title,
-    store_text,
-    upload_book,
-)
+from tests.support.library import publish_title, store_text, upload_book
+from tests.support.responses import get_error, list_items
 
 
 @pytest.fixture
@@ -22,12 +17,12 @@ def add_book(context):
 
 
 def find_titles(client, query, **parameters):
-    results = list_all_items(client, "/search", query=query, **parameters)
+    results = list_items(client, "/search", query=query, **parameters)
     return [result["title"]["title"] for result in results]
 
 
 def find_passages(client, query):
-    results = list_all_items(client, "/search", query=query)
+    results = list_items(client, "/search", query=query)
     return [passage for result in results for passage in result["passages"]]
 
 

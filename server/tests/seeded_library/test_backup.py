@@ -12,9 +12,9 @@ from fastapi.testclient import TestClient
 from civic_shelf.app import create_app
 from civic_shelf.ingest.storage import get_book_path
 from tests.support.books import build_epub
-from tests.support.lending import list_items
 from tests.support.library import upload_book, upload_to_new_draft
 from tests.support.reading_data import build_bookmark, post_sync
+from tests.support.responses import list_items
 from tests.support.servers import wait_until
 from tests.support.snapshots import read_snapshot
 

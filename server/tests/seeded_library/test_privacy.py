@@ -24,7 +24,7 @@ FORBIDDEN_PATTERNS = {
 }
 
 
-def use_an_account(server, title):
+def send_account_requests(server, title):
     client = server.client
     tokens = client.post("/auth/signup", json={**CREDENTIALS, "displayName": TYPED_WORD}).json()
     client.post("/auth/signup", json={**CREDENTIALS, "displayName": TYPED_WORD})
@@ -63,7 +63,7 @@ def test_log_of_a_full_run_holds_no_private_data(
     mail_server.recipient_reply = f"550 <{CREDENTIALS['email']}>: no such mailbox"
     server = start_server()
 
-    use_an_account(server, borrowed_title)
+    send_account_requests(server, borrowed_title)
     call_every_route(server, path_values, factory.create_headers(reader))
     call_every_route(server, path_values, factory.create_headers(librarian))
     send_malformed_requests(server)

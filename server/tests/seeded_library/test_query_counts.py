@@ -56,6 +56,15 @@ def test_list_issues_no_query_per_row(get_page, operation):
     assert max(Counter(statements).values()) == max(Counter(one_row_statements).values())
 
 
+def test_filtered_title_list_issues_no_query_per_row(reader_client):
+    def count_statements(limit):
+        with record_statements() as statements:
+            reader_client.get(f"/titles?level=basic&limit={limit}").raise_for_status()
+        return len(statements)
+
+    assert count_statements(100) == count_statements(1)
+
+
 def test_sync_issues_no_query_per_row(reader_client, borrowed_title):
     def count_statements(row_count):
         bookmarks = [build_bookmark(borrowed_title) for _ in range(row_count)]

@@ -7,7 +7,8 @@ from dev.seed.accounts import LOGINS_PATH
 from dev.seed.extra_books import add_extra_books
 from dev.seed.library import seed_library
 from tests.support.books import build_epub
-from tests.support.lending import borrow_title, list_items
+from tests.support.lending import borrow_title
+from tests.support.responses import list_items
 from tests.support.snapshots import read_snapshot
 
 

@@ -71,13 +71,13 @@ def build_epub_with_cover(cover, media_type="image/png", entries=None, **options
     )
 
 
-def build_zip(entries, compression=ZIP_DEFLATED):
+def build_zip(entries):
     output = BytesIO()
     with ZipFile(output, "w") as archive:
         for name, content in entries.items():
             if content is not None:
                 # A ZipInfo has a fixed timestamp, so equal entries give equal bytes.
-                archive.writestr(ZipInfo(name), content, compression)
+                archive.writestr(ZipInfo(name), content, ZIP_DEFLATED)
     return output.getvalue()
 
 

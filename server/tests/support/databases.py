@@ -1,4 +1,4 @@
-"""Creates an isolated database per test: SQLite, or PostgreSQL at CIVIC_SHELF_TEST_DATABASE_URL."""
+"""Creates the tests' databases: SQLite, or PostgreSQL at CIVIC_SHELF_TEST_DATABASE_URL."""
 
 import os
 import shutil
@@ -7,6 +7,8 @@ from uuid import uuid4
 
 from sqlalchemy import NullPool, create_engine, make_url
 
+from civic_shelf.models import Base, DatabaseIdentity, NotificationSequence
+from civic_shelf.search.index import remove_all_pages
 from civic_shelf.settings import Settings
 
 POSTGRESQL_URL = os.environ.get("CIVIC_SHELF_TEST_DATABASE_URL")
@@ -26,6 +28,15 @@ def provision_settings(data_directory, template=None):
         if template:
             shutil.copytree(template.data_directory, data_directory, dirs_exist_ok=True)
         yield build_settings(data_directory, database_url=None)
+
+
+def delete_all_rows(database):
+    """Keep only the rows that the migrations insert."""
+    with database.begin_write() as session:
+        remove_all_pages(session)
+        for table in reversed(Base.metadata.sorted_tables):
+            if table not in (DatabaseIdentity.__table__, NotificationSequence.__table__):
+                session.execute(table.delete())
 
 
 def build_settings(data_directory, database_url):

@@ -58,22 +58,3 @@ def lend_title(factory, user, title_id):
 
 def list_stored_files(settings):
     return sorted(path for path in settings.data_directory.glob("*/**/*") if path.is_file())
-
-
-def list_values(response, field_name="title"):
-    return [item[field_name] for item in response.raise_for_status().json()["items"]]
-
-
-def list_all_items(client, path, **parameters):
-    """Follow `nextCursor` to the end."""
-    items = []
-    while True:
-        page = client.get(path, params=parameters).raise_for_status().json()
-        items += page["items"]
-        if page["nextCursor"] is None:
-            return items
-        parameters["cursor"] = page["nextCursor"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -10,6 +10,7 @@ from tests.support.reading_data import (
     build_position,
     post_sync,
 )
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize(
@@ -56,6 +57,14 @@ def test_position_without_a_timestamp_is_reported_by_title_id(reader_client, tit
     assert rejected["id"] == str(title.id)
 
 
+def test_settings_without_any_timestamp_are_reported(reader_client, title):
+    row = {"titleId": str(title.id), "fontSize": 150}
+
+    (rejected,) = post_sync(reader_client, readingStates=[row])["rejectedRows"]
+
+    assert rejected["code"] == "validation_error"
+
+
 def test_bookmark_without_updated_at_uses_created_at(reader_client, title):
     row = build_bookmark(title)
     del row["updatedAt"]
@@ -70,4 +79,4 @@ def test_more_than_500_rows_in_all_are_refused(reader_client, title):
 
     response = reader_client.post("/sync", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (422, "validation_error")
+    assert get_error(response) == (422, "validation_error")

@@ -3,8 +3,8 @@ from contextlib import contextmanager
 import pytest
 
 from tests.support.books import build_epub
-from tests.support.lending import get_error
 from tests.support.reading_data import build_annotation, post_sync
+from tests.support.responses import get_error
 from tests.support.snapshots import read_snapshot
 
 # SQLite never lowers max_page_count below the current size, so 1 forbids all growth.

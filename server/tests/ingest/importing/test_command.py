@@ -1,8 +1,12 @@
 import pytest
 
+from civic_shelf.ingest.importing.importer import Importer
+from civic_shelf.ingest.importing.sources import list_sources
 from civic_shelf.models import Category, Title
 from tests.support.books import build_epub
-from tests.support.library import create_category, list_stored_files, list_values
+from tests.support.library import create_category, list_stored_files
+from tests.support.responses import list_items, list_values
+from tests.support.servers import map_concurrently
 
 
 @pytest.fixture
@@ -28,7 +32,7 @@ def test_publishes_a_title_from_its_row_and_its_file(import_sheet, reader_client
         "file,title,category,levels,copies,loan days\nguide.epub,Typed,Law,Basic;Higher,3,21"
     )
 
-    (title,) = reader_client.get("/titles").json()["items"]
+    (title,) = list_items(reader_client, "/titles")
     expected = {
         "title": "Typed",
         "author": "Office of Voter Education",
@@ -46,7 +50,7 @@ def test_semicolon_sheet_with_bom_imported_twice_gives_one_title(import_sheet, r
     exit_codes = [import_sheet(sheet_text).exit_code for _ in range(2)]
 
     assert exit_codes == [0, 0]
-    assert list_values(reader_client.get("/titles"), "author") == ["Peña, Inés"]
+    assert list_values(reader_client, "/titles", "author") == ["Peña, Inés"]
 
 
 def test_matches_a_category_without_case(context, import_sheet, factory):
@@ -64,7 +68,7 @@ def test_imports_a_directory_without_a_sheet(run_command, directory, reader_clie
         "[1/1] guide.epub: published",
         "Done: 1 published, 0 draft, 0 skipped, 0 failed",
     ]
-    assert list_values(reader_client.get("/categories"), "titleCount") == [1]
+    assert list_values(reader_client, "/categories", "titleCount") == [1]
 
 
 def test_title_without_a_category_stays_a_draft(run_command, directory, factory):
@@ -72,6 +76,47 @@ def test_title_without_a_category_stays_a_draft(run_command, directory, factory)
 
     assert "guide.epub: draft: no category" in result.output
     assert [title.active for title in factory.list_rows(Title)] == [False]
+
+
+def test_row_that_completes_a_draft_publishes_it(import_sheet, reader_client):
+    import_sheet("file,copies\nguide.epub,7")
+
+    import_sheet("file,category\nguide.epub,Law")
+
+    assert list_values(reader_client, "/titles", "copiesTotal") == [7]
+
+
+def test_draft_that_a_librarian_completed_stays_unpublished(
+    context, import_sheet, librarian_client
+):
+    import_sheet("file\nguide.epub")
+    (title_id,) = list_values(librarian_client, "/admin/titles", "id")
+    changes = {"categoryId": str(create_category(context).id)}
+    draft = librarian_client.patch(f"/admin/titles/{title_id}", json=changes).json()
+
+    import_sheet("file,category\nguide.epub,Law")
+
+    assert list_items(librarian_client, "/admin/titles") == [draft]
+
+
+def test_row_applies_once_its_misspelled_file_name_is_corrected(import_sheet, reader_client):
+    import_sheet("file,copies\nguid.epub,7", "--category", "Law")
+
+    import_sheet("file,copies\nguide.epub,7", "--category", "Law")
+
+    assert list_values(reader_client, "/titles", "copiesTotal") == [7]
+
+
+def test_concurrent_imports_add_a_book_once(context, settings, directory):
+    def import_directory(_):
+        importer = Importer(context, "Law", dry_run=False)
+        (outcome,) = importer.import_sources(list_sources(directory, []))
+        return outcome.status
+
+    statuses = map_concurrently(import_directory, range(3))
+
+    assert sorted(statuses) == ["published", "skipped", "skipped"]
+    assert len(list_stored_files(settings)) == 1
 
 
 def test_imports_identical_files_once(run_command, directory, factory):

@@ -24,11 +24,28 @@ def read_content(tmp_path):
         '\ufeff"File";"AUTHOR";"Loan_Days"\r\n"a.epub";"Peña, Inés";"21"\r\n',
         "loanDays\tFile name\tAuthors\n21\ta.epub\tPeña,\u00a0Inés",
         "Spring list, 2026, final\n\n;file;author;loan days;\n;;;;\n;a.epub;Peña, Inés;21;\n\n",
+        ";File path;Author(s);Loan period (days)\n1;a.epub;Peña, Inés;21",
         "sep=;\nfile;author;loan days\na.epub;Peña, Inés;21\nfile;author;loan days",
     ],
 )
 def test_csv_dialects_give_the_same_row(read_content, text):
     assert [row.cells for row in read_content(text.encode()).rows] == [EXPECTED_CELLS]
+
+
+def test_reads_utf_16_that_has_a_byte_order_mark(read_content):
+    content = "file\tauthor\tloan days\r\na.epub\tPeña, Inés\t21".encode("utf-16")
+
+    assert [row.cells for row in read_content(content).rows] == [EXPECTED_CELLS]
+
+
+def test_reads_rows_beyond_the_recorded_size_of_a_worksheet(tmp_path):
+    workbook = openpyxl.Workbook()
+    for name in ("file", "a.epub", "b.epub"):
+        workbook.active.append([name])
+    workbook.active.calculate_dimension = lambda: "A1:A2"
+    workbook.save(tmp_path / "titles.xlsx")
+
+    assert len(read_sheet(tmp_path / "titles.xlsx").rows) == 2
 
 
 def test_reads_the_worksheet_that_has_the_header(tmp_path):

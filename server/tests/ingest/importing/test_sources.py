@@ -29,6 +29,7 @@ def test_lists_visible_books_recursively(directory):
     [
         ("law/act.pdf", "law/act.pdf"),
         (".\\Rights\\ACT.pdf", "rights/act.pdf"),
+        ("guía", "law/gui\u0301a.epub"),
         ("Guía.epub", "law/gui\u0301a.epub"),
     ],
 )
@@ -38,7 +39,12 @@ def test_finds_the_file_of_a_row(directory, file_name, expected):
 
 @pytest.mark.parametrize(
     ("file_name", "expected_message"),
-    [("", "empty"), ("act.pdf", "2 files have this name"), ("../outside.pdf", "not found")],
+    [
+        ("", "empty"),
+        ("act.pdf", "2 files have this name"),
+        ("../outside.pdf", "not found"),
+        ("acts.pdf", "did you mean 'rights/act.pdf'"),
+    ],
 )
 def test_refuses_a_row_that_names_no_single_file(directory, file_name, expected_message):
     with pytest.raises(RowError, match=expected_message):

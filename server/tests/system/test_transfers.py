@@ -12,6 +12,7 @@ import pytest
 from civic_shelf.ingest.limits import MAX_BOOK_BYTES, MEBIBYTE
 from tests.support.books import build_epub
 from tests.support.library import lend_title, list_stored_files, upload_to_new_draft
+from tests.support.responses import get_error
 from tests.support.servers import wait_until
 
 PREVIOUS_BOOK = build_epub()
@@ -101,6 +102,6 @@ def test_full_disk_keeps_the_previous_file(start_as_librarian, settings, title_i
 
     response = client.post(f"/admin/titles/{title_id}/file", content=build_epub(**options))
 
-    assert (response.status_code, response.json()["code"]) == (507, "storage_full")
+    assert get_error(response) == (507, "storage_full")
     assert client.get(f"/titles/{title_id}/file").content == PREVIOUS_BOOK
     assert len(list_stored_files(settings)) == 1
