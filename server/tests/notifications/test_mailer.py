@@ -1,4 +1,7 @@
+import ssl
+
 import pytest
+import trustme
 
 from civic_shelf.models import OutboxEmail
 from tests.support.mail import ACCEPTED_REPLY
@@ -30,6 +33,20 @@ def test_the_running_scheduler_emails_a_ready_hold(create_ready_hold, reader, ma
         create_ready_hold(reader)
 
         assert wait_until(lambda: list_recipients(mail_server)) == [reader.email]
+
+
+def test_a_local_relay_may_have_an_untrusted_certificate(
+    create_ready_hold, reader, mail_server, run_jobs
+):
+    tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    trustme.CA().issue_cert("relay.example.org").configure_cert(tls_context)
+    mail_server.stop()
+    mail_server.start(tls_context=tls_context)
+    create_ready_hold(reader)
+
+    run_jobs()
+
+    assert list_recipients(mail_server) == [reader.email]
 
 
 def test_the_email_does_not_name_the_book(create_ready_hold, reader, mail_server, run_jobs):

@@ -18,9 +18,14 @@ class MailServer:
         self.recipient_reply = ACCEPTED_REPLY
         self._controller = None
 
-    def start(self):
+    def start(self, **options):
         self._controller = Controller(
-            self, self.host, self.port, server_hostname="localhost", ready_timeout=TIMEOUT_SECONDS
+            self,
+            self.host,
+            self.port,
+            server_hostname="localhost",
+            ready_timeout=TIMEOUT_SECONDS,
+            **options,
         )
         self._controller.start()
 

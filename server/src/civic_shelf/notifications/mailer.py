@@ -2,7 +2,9 @@
 
 import asyncio
 import logging
+from contextlib import ExitStack
 from email.message import EmailMessage
+from typing import cast
 
 import aiosmtplib
 
@@ -77,12 +79,19 @@ def _is_recipient_rejected(error: Exception) -> bool:
 
 
 async def _send_message(settings: Settings, message: EmailMessage) -> None:
+    client = _create_client(settings)
+    with ExitStack() as stack:
+        async with client:
+            # The event loop ends before a TLS shutdown can, which would leave the socket open.
+            stack.callback(cast(asyncio.Transport, client.transport).abort)
+            await client.send_message(message)
+
+
+def _create_client(settings: Settings) -> aiosmtplib.SMTP:
     use_implicit_tls = settings.smtp_port == IMPLICIT_TLS_PORT
-    sends_password_over_network = (
-        settings.smtp_username is not None and settings.smtp_host not in LOOPBACK_HOSTS
-    )
-    await aiosmtplib.send(
-        message,
+    is_remote = settings.smtp_host not in LOOPBACK_HOSTS
+    sends_password_over_network = is_remote and settings.smtp_username is not None
+    return aiosmtplib.SMTP(
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,
@@ -90,5 +99,7 @@ async def _send_message(settings: Settings, message: EmailMessage) -> None:
         use_tls=use_implicit_tls,
         # True requires STARTTLS; None uses it when the server offers it.
         start_tls=True if sends_password_over_network and not use_implicit_tls else None,
+        # No authority issues a certificate for a loopback name, so a local relay's is self-signed.
+        validate_certs=is_remote,
         timeout=SMTP_TIMEOUT_SECONDS,
     )
