@@ -64,6 +64,10 @@ def test_accepts_wrong_cross_reference_offsets(parse_content):
     assert parse_content(pdf).metadata.has_text
 
 
+def test_accepts_trailing_nul_bytes(parse_content):
+    assert parse_content(build_pdf() + bytes(20_000)).metadata.has_text
+
+
 def test_refuses_a_truncated_file_that_pdfium_can_open(parse_content):
     pdf = build_pdf().partition(b"startxref")[0]
 

@@ -21,6 +21,8 @@ PROTECTION_MESSAGES = {
 # A scan often has a few text pages, such as the digitising library's notice.
 MIN_TEXT_PAGE_RATIO = 0.1
 TRAILER_BYTES = 16 * 1024
+# Some producers fill the rest of their output buffer with NUL bytes.
+MAX_PADDING_BYTES = 1024 * 1024
 
 
 def parse_pdf(input_path: Path, output_directory: Path) -> BookMetadata:
@@ -52,9 +54,10 @@ def reject_truncated_file(document: pypdfium2.PdfDocument, input_path: Path) -> 
     if pypdfium2.raw.FPDF_DocumentHasValidCrossReferenceTable(document):
         return
     with input_path.open("rb") as stream:
-        stream.seek(max(0, input_path.stat().st_size - TRAILER_BYTES))
-        if b"%%EOF" not in stream.read():
-            raise ParseError("the PDF is truncated: it has no cross-reference table and no %%EOF")
+        stream.seek(max(0, input_path.stat().st_size - TRAILER_BYTES - MAX_PADDING_BYTES))
+        trailer = stream.read().rstrip(b"\0")[-TRAILER_BYTES:]
+    if b"%%EOF" not in trailer:
+        raise ParseError("the PDF is truncated: it has no cross-reference table and no %%EOF")
 
 
 def render_page(page: pypdfium2.PdfPage) -> Image.Image:
