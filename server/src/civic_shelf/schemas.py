@@ -4,7 +4,14 @@ import re
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, field_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    PlainSerializer,
+    field_validator,
+)
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
@@ -25,8 +32,15 @@ def convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def format_timestamp(timestamp: datetime) -> str:
+    # Pydantic would omit a fraction of zero, and such strings would not sort by time.
+    return timestamp.isoformat(timespec="microseconds").replace("+00:00", "Z")
+
+
 StorableText = Annotated[str, AfterValidator(check_storable_text)]
-Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+TIMESTAMP_SERIALIZER = PlainSerializer(format_timestamp, when_used="json")
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc), TIMESTAMP_SERIALIZER]
+ResponseTimestamp = Annotated[datetime, TIMESTAMP_SERIALIZER]
 
 
 class ApiModel(BaseModel):

@@ -15,8 +15,9 @@ from tests.support.library import (
 from tests.support.responses import get_error, list_invalid_fields, list_values
 
 
-def test_empty_body_creates_a_draft_with_defaults(librarian_client):
-    response = librarian_client.post("/admin/titles", json={})
+@pytest.mark.parametrize("body", [{}, None])
+def test_empty_body_creates_a_draft_with_defaults(librarian_client, body):
+    response = librarian_client.post("/admin/titles", json=body)
 
     assert response.status_code == 201
     assert response.json().items() >= {"active": False, "copiesTotal": 1, "loanDays": 14}.items()

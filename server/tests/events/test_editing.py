@@ -25,10 +25,10 @@ def test_new_event_is_a_draft(librarian_client):
     assert (response.status_code, response.json()["publishedAt"]) == (201, None)
 
 
-def test_times_are_returned_in_utc(librarian_client):
+def test_times_are_returned_in_utc_to_the_microsecond(librarian_client):
     event = librarian_client.post("/admin/events", json=EVENT_BODY).json()
 
-    assert event["startsAt"].startswith("2999-02-04T08:30:00")
+    assert event["startsAt"] == "2999-02-04T08:30:00.000000Z"
 
 
 def test_repeated_creation_with_one_id_inserts_one_row(factory, librarian_client):

@@ -2,8 +2,8 @@
 
 from uuid import uuid4
 
-EARLIER = "2025-01-01T10:00:00Z"
-LATER = "2025-01-01T11:00:00Z"
+EARLIER = "2025-01-01T10:00:00.000000Z"
+LATER = "2025-01-01T11:00:00.000000Z"
 
 
 def build_position(title, progress=0.4, **fields):

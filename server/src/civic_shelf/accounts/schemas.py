@@ -1,11 +1,10 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from civic_shelf.models import EducationLevel, Role
-from civic_shelf.schemas import ApiModel, RequestModel
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 256
@@ -41,7 +40,7 @@ class User(ApiModel):
     education_level: EducationLevel
     points_balance: int
     push_enabled: PushSettings
-    created_at: datetime
+    created_at: ResponseTimestamp
 
 
 class PushSettingsUpdate(RequestModel):

@@ -85,10 +85,10 @@ def list_admin_titles(
 
 
 @router.post("/titles", status_code=201)
-def create_title(body: schemas.TitleCreate, context: Context) -> schemas.AdminTitle:
+def create_title(context: Context, body: schemas.TitleCreate | None = None) -> schemas.AdminTitle:
     """Create a draft."""
     with context.database.begin_write() as session:
-        title = titles.create_title(session, body, context.get_now())
+        title = titles.create_title(session, body or schemas.TitleCreate(), context.get_now())
         return queries.get_admin_title(session, title.id, context.get_now())
 
 

@@ -1,4 +1,3 @@
-from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
@@ -11,7 +10,7 @@ from civic_shelf.ingest.parsing.isbn import find_isbn
 from civic_shelf.ingest.parsing.text import LANGUAGE_TAG_PATTERN
 from civic_shelf.models import BookFormat
 from civic_shelf.pagination import Page
-from civic_shelf.schemas import ApiModel, RequestModel
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp
 
 MAX_QUERY_LENGTH = 200
 MAX_SORT_ORDER = 1_000_000
@@ -45,7 +44,7 @@ class Title(ApiModel):
     copies_available: int
     queue_length: int
     loan_days: int
-    published_at: datetime | None
+    published_at: ResponseTimestamp | None
     active: bool
 
 

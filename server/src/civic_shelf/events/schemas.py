@@ -1,11 +1,10 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
 from civic_shelf.pagination import Page
-from civic_shelf.schemas import ApiModel, RequestModel, Timestamp
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp, Timestamp
 
 EventTitle = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 Body = Annotated[str, StringConstraints(strip_whitespace=True, max_length=10_000)]
@@ -16,12 +15,12 @@ class Event(ApiModel):
     id: UUID
     title: str
     body: str
-    starts_at: datetime
-    ends_at: datetime
+    starts_at: ResponseTimestamp
+    ends_at: ResponseTimestamp
     venue: str
     online: bool
     image_key: str | None
-    published_at: datetime | None
+    published_at: ResponseTimestamp | None
 
 
 class EventPage(Page[Event]):

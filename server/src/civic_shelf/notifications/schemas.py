@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -6,7 +5,7 @@ from pydantic import Field
 
 from civic_shelf.models import NotificationType
 from civic_shelf.pagination import Page
-from civic_shelf.schemas import ApiModel, RequestModel
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp
 
 MAX_READ_IDS = 500
 
@@ -17,8 +16,8 @@ class Notification(ApiModel):
     ref_id: UUID = Field(description="The id of the hold, loan, event or redemption.")
     title_id: UUID | None
     subject: str = Field(description="The name of the book, event or reward.")
-    created_at: datetime
-    read_at: datetime | None
+    created_at: ResponseTimestamp
+    read_at: ResponseTimestamp | None
 
 
 class PushedNotification(Notification):

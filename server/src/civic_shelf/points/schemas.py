@@ -1,11 +1,10 @@
-from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
 
 from civic_shelf.models import PointReason
 from civic_shelf.pagination import Page
-from civic_shelf.schemas import ApiModel
+from civic_shelf.schemas import ApiModel, ResponseTimestamp
 
 
 class PointEntry(ApiModel):
@@ -15,7 +14,7 @@ class PointEntry(ApiModel):
     reason: PointReason
     ref_id: UUID = Field(description="The title of an award, or the redemption.")
     subject: str = Field(description="The book's or reward's name when the entry was made.")
-    created_at: datetime
+    created_at: ResponseTimestamp
 
 
 class PointPage(Page[PointEntry]):

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
@@ -6,7 +5,7 @@ from pydantic import Field, StringConstraints
 
 from civic_shelf.models import RedemptionState, RewardIcon
 from civic_shelf.pagination import Page
-from civic_shelf.schemas import ApiModel, RequestModel
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp
 
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 Description = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2_000)]
@@ -57,7 +56,7 @@ class Redemption(ApiModel):
     cost: int
     state: RedemptionState
     claim_code: str
-    created_at: datetime
+    created_at: ResponseTimestamp
 
 
 class RedemptionPage(Page[Redemption]):

@@ -1,10 +1,9 @@
-from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import AliasChoices, ConfigDict, Field, SkipValidation, model_validator
 
-from civic_shelf.schemas import ApiModel, RequestModel, Timestamp
+from civic_shelf.schemas import ApiModel, RequestModel, ResponseTimestamp, Timestamp
 
 MAX_ROW_COUNT = 500
 MAX_CURSOR = 2**53 - 1
@@ -114,7 +113,7 @@ class SyncResponse(ApiModel):
     annotations: list[Annotation]
     cursor: int
     has_more: bool
-    server_time: datetime
+    server_time: ResponseTimestamp
     database_id: UUID
     rejected_rows: list[RejectedRow]
     points_awarded: int
