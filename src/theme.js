@@ -1,5 +1,5 @@
 import { DefaultTheme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 
 import colors from './assets/colors.json';
 
@@ -44,8 +44,8 @@ export const TONES = {
 // font when fontWeight asks for a file that does not exist.
 const HEADING_FONT = { fontFamily: FONT_FAMILIES.heading };
 const SERIF_FONT = { fontFamily: FONT_FAMILIES.serif };
-const REGULAR_FONT = { ...MD3LightTheme.fonts.bodyLarge, letterSpacing: 0 };
-const MEDIUM_FONT = { ...MD3LightTheme.fonts.labelLarge, letterSpacing: 0 };
+const REGULAR_FONT = { ...PaperTheme.fonts.bodyLarge, letterSpacing: 0 };
+const MEDIUM_FONT = { ...PaperTheme.fonts.labelLarge, letterSpacing: 0 };
 
 const TEXT_VARIANTS = {
   display: { ...HEADING_FONT, fontSize: 32, lineHeight: 40 },
@@ -81,15 +81,15 @@ function getPalette({ isDark, isHighContrast }) {
 
 /** Returns one theme that both Paper and React Navigation accept. */
 export function createTheme({ isDark, isHighContrast }) {
-  const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = getPalette({ isDark, isHighContrast });
   const inversePalette = getPalette({ isDark: !isDark, isHighContrast });
 
   return {
-    ...paperTheme,
+    ...PaperTheme,
+    dark: isDark,
     isHighContrast,
     borderWidth: isHighContrast ? 2 : 1,
-    fonts: { ...NavigationTheme.fonts, ...paperTheme.fonts, ...TEXT_VARIANTS },
+    fonts: { ...NavigationTheme.fonts, ...PaperTheme.fonts, ...TEXT_VARIANTS },
     colors: {
       ...palette,
       inverseSurface: inversePalette.surface,

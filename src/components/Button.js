@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   text: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md },
   compactText: { paddingHorizontal: SPACING.sm },
-  disabled: { opacity: 0.75 },
+  disabled: { opacity: 0.6 },
 });
 
 export default Button;

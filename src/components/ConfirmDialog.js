@@ -33,9 +33,7 @@ function ConfirmDialog({
     <Overlay label={title} onClose={onClose}>
       <View style={styles.centered}>
         <Card style={[styles.card, isShortWindow && styles.wideCard]}>
-          <ScrollView
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}>
+          <ScrollView contentContainerStyle={styles.content}>
             <OverlayTitle title={title} />
             <Text color="onSurfaceVariant">{message}</Text>
           </ScrollView>
@@ -74,8 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   wideCard: { maxWidth: 520 },
-  // Yoga would grow the scroll view to the card's maxHeight.
-  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, padding: 24, paddingBottom: SPACING.md },
   actions: {
     gap: SPACING.xs,

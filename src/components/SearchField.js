@@ -12,7 +12,7 @@ const MAX_QUERY_LENGTH = 200;
 
 function SearchField({ label, value, onChange, isInSheet, ...inputProps }) {
   const { t } = useTranslation();
-  const { colors, fonts, borderWidth, isHighContrast } = useTheme();
+  const { colors, dark, fonts, borderWidth, isHighContrast } = useTheme();
   const isLargeText = useLargeText();
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
@@ -37,6 +37,7 @@ function SearchField({ label, value, onChange, isInSheet, ...inputProps }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        keyboardAppearance={dark ? 'dark' : 'light'}
         style={[
           styles.input,
           { color: colors.onSurface, fontFamily: fonts.body.fontFamily },

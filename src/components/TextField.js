@@ -29,7 +29,7 @@ function TextField({
   style,
   ...inputProps
 }) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const { field, fieldState } = useController({ control, name, rules });
   const { ref, value, onChange, onBlur } = field;
   const errorMessage = fieldState.error?.message;
@@ -53,6 +53,7 @@ function TextField({
         <TextInput
           ref={ref}
           mode="outlined"
+          keyboardAppearance={dark ? 'dark' : 'light'}
           label={isLargeText ? undefined : label}
           aria-label={label}
           accessibilityHint={message}

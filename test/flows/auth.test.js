@@ -57,6 +57,18 @@ describe('sign-up', () => {
     expect(await screen.findByText(/already exists/)).toBeOnTheScreen();
   });
 
+  it('carries the email over to Sign in', async () => {
+    await openAuthScreen('Create an account');
+    await fillFields({ Email: 'voter@example.org' });
+
+    await pressButton('I already have an account');
+
+    await screen.findByRole('button', { name: 'Forgot your password?' });
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'voter@example.org',
+    );
+  });
+
   it('asks before it discards typed text', async () => {
     await openAuthScreen('Create an account');
     await fillFields({ Name: 'New reader' });

@@ -36,6 +36,29 @@ describe('Book Detail', () => {
     expect(await screen.findByText(/scan with no text/)).toBeOnTheScreen();
   });
 
+  it('collapses a long description until Show more is pressed', async () => {
+    const description = 'A long sentence about liberty. '.repeat(30).trim();
+    await renderBookDetail(await createLibraryWithTitle({ description }));
+    expect(await screen.findByText(description)).toHaveProp('numberOfLines', 5);
+
+    await pressButton('Show more');
+
+    expect(screen.getByText(description)).not.toHaveProp('numberOfLines', 5);
+  });
+
+  it('leads from the loan limit to My Shelf', async () => {
+    const scenario = await createLibraryWithTitle();
+    for (let index = 0; index < 5; index += 1) {
+      await scenario.account.borrowTitle(await scenario.library.createTitle());
+    }
+    await renderBookDetail(scenario);
+
+    await pressButton('Borrow');
+    await pressButton('See my loans');
+
+    expect(await screen.findByText('5 of 5 loans')).toBeOnTheScreen();
+  });
+
   it('shares a citation in the chosen style', async () => {
     const device = await renderBookDetail(
       await createLibraryWithTitle({

@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '../support/appActions';
+import { pressButton, pressControl, selectTab } from '../support/appActions';
 import { createLibrary } from '../support/createLibrary';
 import { renderApp } from '../support/renderApp';
 
-async function renderWithEvent({ isPublished, ...deviceState } = {}) {
+async function renderWithEvent({ isPublished, body, ...deviceState } = {}) {
   const library = await createLibrary();
-  const event = await library.createEvent({ title: 'Open Day', isPublished });
+  const event = await library.createEvent({
+    title: 'Open Day',
+    isPublished,
+    body,
+  });
   const device = await renderApp({
     library,
     account: await library.createReader(),
@@ -32,6 +36,31 @@ describe('Events', () => {
     await selectTab('Events');
 
     expect(await screen.findByText('No upcoming events')).toBeOnTheScreen();
+  });
+});
+
+describe('Event detail', () => {
+  it('opens a link from the description', async () => {
+    const { device } = await renderWithEvent({
+      body: 'Join at https://example.org/live.',
+    });
+    await pressButton(/^Open Day/);
+
+    await pressControl('link', /^Open link/);
+
+    await waitFor(() =>
+      expect(device.getState().openedUrls).toEqual([
+        'https://example.org/live',
+      ]),
+    );
+  });
+
+  it('says that an event is over when the server no longer lists it', async () => {
+    const { device, event } = await renderWithEvent({ isPublished: false });
+
+    device.openDeepLink(`civicshelf://events/${event.id}`);
+
+    expect(await screen.findByText('This event is over')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import {
   borrowAndOpen,
   openBookDetail,
+  openProfileItem,
   openShelf,
+  pressButton,
   selectTab,
 } from '../support/appActions';
 import { createLibraryWithTitle } from '../support/lendingScenarios';
@@ -52,6 +54,42 @@ describe('without a network', () => {
     expect(
       screen.getByText('You need a connection to borrow.'),
     ).toBeOnTheScreen();
+  });
+
+  it('disables Return on Book Detail and says why', async () => {
+    const { library, title, account } = await createLibraryWithTitle();
+    await account.borrowTitle(title);
+    const device = await renderApp({ library, account });
+    await openBookDetail(title);
+    await screen.findByRole('button', { name: 'Return' });
+
+    device.setState({ isConnected: false });
+
+    await screen.findByText('You need a connection to return this book.');
+    expect(screen.getByRole('button', { name: 'Return' })).toBeDisabled();
+  });
+
+  it('disables Save on Edit profile and says why', async () => {
+    const { device } = await renderWithSavedLists();
+
+    await relaunchOffline(device);
+    await openProfileItem('Edit profile');
+
+    await screen.findByText('You need a connection to save changes.');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('disables account deletion and says why', async () => {
+    const { device } = await renderWithSavedLists();
+
+    await relaunchOffline(device);
+    await openProfileItem('Settings');
+    await pressButton('Delete account');
+
+    await screen.findByText('You need a connection to delete your account.');
+    expect(
+      screen.getByRole('button', { name: 'Delete my account' }),
+    ).toBeDisabled();
   });
 
   it('says that a list was never saved', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   openBookDetail,
@@ -28,6 +29,16 @@ describe('Rewards', () => {
 
     await screen.findByText('You need a connection to redeem rewards.');
     expect(screen.getByRole('button', { name: /^Redeem,/ })).toBeDisabled();
+  });
+
+  it('updates the balance on pull to refresh', async () => {
+    const { library, account } = await renderRewards({ balance: 30, cost: 50 });
+    await screen.findByText('20 more points to go');
+    await library.grantPoints(account, 15);
+
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+    expect(await screen.findByText('5 more points to go')).toBeOnTheScreen();
   });
 
   it('lists the claim code of a redemption', async () => {

@@ -10,5 +10,5 @@ export async function renderRewards({ balance, ...rewardFields }) {
   await library.createReward(rewardFields);
   const device = await renderApp({ library, account });
   await pressButton(`${balance} points`);
-  return { account, device };
+  return { library, account, device };
 }

@@ -51,7 +51,7 @@ function SignUpScreen({ navigation }) {
       <NewPasswordField control={form.control} />
       <EducationLevelField control={form.control} />
       <Notice
-        tone="primary"
+        tone="neutral"
         icon="shield-lock-outline"
         message={t('signUp.privacy')}
       />

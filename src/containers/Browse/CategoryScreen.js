@@ -9,8 +9,8 @@ import SearchField from '../../components/SearchField';
 import Toolbar from '../../components/Toolbar';
 import { useSearchText } from '../../components/useSearchText';
 import { useTitles } from '../../store/catalog';
-import BrowsePrompt from './BrowsePrompt';
 import CatalogRow from './CatalogRow';
+import EmptyCategory from './EmptyCategory';
 import FilterChips from './FilterChips';
 import LevelChips from './LevelChips';
 import ResultSummary from './ResultSummary';
@@ -60,10 +60,7 @@ function CategoryScreen({ route }) {
       onAction={clearFilters}
     />
   ) : (
-    <BrowsePrompt
-      title={t('emptyCategory.title')}
-      message={t('emptyCategory.message')}
-    />
+    <EmptyCategory />
   );
 
   return (

@@ -1,4 +1,4 @@
-// These functions run in the browser. Each returns one sentence for each fault.
+// These functions run in the browser.
 
 /** Finds controls without a role, without a label or with a small target. */
 export function findControlFaults(minTargetSize) {
@@ -60,4 +60,41 @@ export function findHorizontalOverflows() {
     .flatMap(element => [...element.childNodes])
     .filter(node => node.nodeType === Node.TEXT_NODE && isOverflowing(node))
     .map(node => `"${node.textContent}" overflows horizontally`);
+}
+
+/** Lists each text outside disabled controls with its RGB color and background. */
+export function listTextColors() {
+  function parseOpaqueColor(color) {
+    const [red, green, blue, alpha = 1] = color.match(/[\d.]+/g).map(Number);
+    return alpha === 1 ? [red, green, blue] : null;
+  }
+
+  function findBackground(view) {
+    // A sheet draws its background in a first child that fills it.
+    const firstChild = view.firstElementChild;
+    const isFilled =
+      firstChild?.offsetWidth >= view.offsetWidth &&
+      firstChild.offsetHeight >= view.offsetHeight;
+    const background = [isFilled && firstChild, view]
+      .filter(Boolean)
+      .map(layer => parseOpaqueColor(getComputedStyle(layer).backgroundColor))
+      .find(Boolean);
+    return background ?? findBackground(view.parentElement);
+  }
+
+  return [...document.querySelectorAll('#root [dir]')]
+    .filter(
+      element =>
+        element.checkVisibility() &&
+        // Paper sizes the gap in an input's outline with transparent text.
+        getComputedStyle(element).color !== 'rgba(0, 0, 0, 0)' &&
+        !element.closest(
+          '[aria-hidden="true"], [aria-disabled="true"], .pdf-container',
+        ),
+    )
+    .map(element => ({
+      text: element.value ?? element.textContent,
+      color: parseOpaqueColor(getComputedStyle(element).color),
+      background: findBackground(element),
+    }));
 }

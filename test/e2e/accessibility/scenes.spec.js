@@ -1,60 +1,83 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
+import { rgb as getContrastRatio } from 'wcag-contrast';
 
 import { defineTourTests } from '../../scenes/defineTourTests';
 import { DEFAULT_VARIANT, VARIANTS } from '../../scenes/variants';
 import { expect } from '../../support/playwright/fixtures';
-import { findControlFaults, findHorizontalOverflows } from './pageAudits';
+import {
+  findControlFaults,
+  findHorizontalOverflows,
+  listTextColors,
+} from './pageAudits';
 
 const MIN_TARGET_SIZE = 44;
+const AA_CONTRAST_RATIO = 4.5;
+const AAA_CONTRAST_RATIO = 7;
 
-// A phone has no landmarks and no heading levels, and it removes a hidden view
-// from the focus order and scrolls a list without any attribute.
-const BROWSER_ONLY_RULES = [
-  'aria-hidden-focus',
-  'landmark-one-main',
-  'page-has-heading-one',
-  'region',
-  'scrollable-region-focusable',
-];
+const AXE_OPTIONS = {
+  // A book's own markup is the publisher's.
+  iframes: false,
+  resultTypes: ['violations'],
+  rules: {
+    // A phone has no landmarks or heading levels, and its scroll views need no tabindex.
+    'landmark-one-main': { enabled: false },
+    'page-has-heading-one': { enabled: false },
+    'scrollable-region-focusable': { enabled: false },
+    region: { enabled: false },
+    // axe reports no result under a transparent full-screen view; see expectContrast.
+    'color-contrast': { enabled: false },
+  },
+};
 
-function createAxe(page) {
-  // The default mode opens a second page for every analysis.
-  return new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'] });
-}
-
-async function findViolations(axe) {
-  const { violations } = await axe.analyze();
-  return violations.flatMap(({ id, nodes }) =>
+async function expectNoAxeViolation(page) {
+  if (await page.evaluate(() => !window.axe)) {
+    await page.addScriptTag({ content: axe.source });
+  }
+  const violations = await page.evaluate(
+    async options => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
+  const summaries = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
   );
+  expect.soft(summaries).toEqual([]);
 }
 
-/** `findFaults(page)` resolves to the faults of the scene on screen. */
-function defineAudit(variant, findFaults) {
-  defineTourTests(variant, async (page, sceneName) => {
-    expect.soft(await findFaults(page), sceneName).toEqual([]);
-  });
+async function expectUsableLayout(page) {
+  expect
+    .soft(await page.evaluate(findControlFaults, MIN_TARGET_SIZE))
+    .toEqual([]);
+  expect.soft(await page.evaluate(findHorizontalOverflows)).toEqual([]);
 }
 
-defineAudit(DEFAULT_VARIANT, async page => [
-  ...(await page.evaluate(findControlFaults, MIN_TARGET_SIZE)),
-  ...(await page.evaluate(findHorizontalOverflows)),
-  ...(await findViolations(createAxe(page).disableRules(BROWSER_ONLY_RULES))),
-]);
+async function expectContrast(page, minRatio) {
+  const texts = await page.evaluate(listTextColors);
+  const lowContrastTexts = texts.filter(
+    ({ color, background }) => getContrastRatio(color, background) < minRatio,
+  );
+  expect.soft(lowContrastTexts).toEqual([]);
+}
 
-defineAudit(VARIANTS.dark, page =>
-  findViolations(createAxe(page).withRules('color-contrast')),
-);
+defineTourTests(DEFAULT_VARIANT, async page => {
+  await expectUsableLayout(page);
+  await expectContrast(page, AA_CONTRAST_RATIO);
+  await expectNoAxeViolation(page);
+});
 
-defineAudit(VARIANTS.highContrastLight, page =>
-  findViolations(
-    createAxe(page).withRules(['color-contrast', 'color-contrast-enhanced']),
-  ),
-);
+// Color and layout are independent, so one pass checks both.
+const DARK_LARGE_TEXT = {
+  name: 'dark-large-text',
+  deviceOptions: {
+    ...VARIANTS.dark.deviceOptions,
+    ...VARIANTS.largeText.deviceOptions,
+  },
+};
 
-defineAudit(VARIANTS.largeText, async page => [
-  ...(await page.evaluate(findControlFaults, MIN_TARGET_SIZE)),
-  ...(await page.evaluate(findHorizontalOverflows)),
-]);
+defineTourTests(DARK_LARGE_TEXT, async page => {
+  await expectUsableLayout(page);
+  await expectContrast(page, AA_CONTRAST_RATIO);
+});
+
+for (const variant of [VARIANTS.highContrastLight, VARIANTS.highContrastDark]) {
+  defineTourTests(variant, page => expectContrast(page, AAA_CONTRAST_RATIO));
+}

@@ -59,11 +59,17 @@ describe('acceptance check 5: lapsed hold', () => {
     await account.joinQueue(title);
     await nextReader.joinQueue(title);
     await borrower.returnLoan(loan);
-    await renderApp({ library, account });
+    const device = await renderApp({ library, account });
     await openBookDetail(title);
-    await screen.findByRole('button', { name: 'Borrow' });
+    // Advancing earlier would let a refresh in flight remove Borrow before the press.
+    device.interceptRequests(async ({ method, url }, sendRequest) => {
+      if (method === 'post' && url === '/loans') {
+        device.interceptRequests(null);
+        await library.advanceClock(milliseconds({ hours: 48, minutes: 1 }));
+      }
+      return sendRequest();
+    });
 
-    await library.advanceClock(milliseconds({ hours: 48, minutes: 1 }));
     await pressButton('Borrow');
 
     expect(

@@ -1,5 +1,11 @@
 import { createRouteScenes } from '../routeSteps';
 
+async function openEmptyCategory(app) {
+  await app.library.createCategory({ name: 'Civil rights' });
+  await app.device.relaunch();
+  await app.openRoute('Category');
+}
+
 const newReader = {
   name: 'a reader in an empty library',
   isSeeded: false,
@@ -20,11 +26,7 @@ const newReader = {
     ]),
     'ShelfTab.empty-queue': app => app.selectTab('Queue'),
     'ShelfTab.empty-history': app => app.selectTab('History'),
-    'Category.empty': async app => {
-      await app.library.createCategory({ name: 'Civil rights' });
-      await app.device.relaunch();
-      await app.openRoute('Category');
-    },
+    'Category.empty': openEmptyCategory,
   },
 };
 
@@ -42,6 +44,7 @@ const newLibrarian = {
       'AdminRewards',
       'AdminRedemptions',
     ]),
+    'Category.empty-for-librarian': openEmptyCategory,
   },
 };
 

@@ -87,6 +87,10 @@ const offlineReader = {
       openAndDisconnect,
     ),
     'Book.offline-on-loan': app => app.openBook('Your First Vote'),
+    'Reader.waiting-for-connection': async app => {
+      await app.pressButton('Read');
+      await app.waitForText('Waiting for a connection');
+    },
     'PointsHistory.offline-uncached': app => app.openRoute('PointsHistory'),
   },
 };

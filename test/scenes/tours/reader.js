@@ -145,6 +145,12 @@ const pdfStates = {
       await app.device.setState({ isScreenReaderEnabled: true });
       await app.getControl('button', 'Next chapter').waitFor();
     },
+    'Reader.returned-elsewhere': async app => {
+      const [loan] = await app.account.listItems('/loans');
+      await app.account.returnLoan(loan);
+      await app.device.runBackgroundFetch();
+      await app.waitForText('See this book');
+    },
   },
 };
 
