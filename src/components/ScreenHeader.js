@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   title: { flex: 1 },
-  tabRootTitle: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would never wrap the actions.
+  tabRootTitle: { flexGrow: 1, maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { RADIUS } from '../theme';
 import Text from './Text';
 
 const MAX_FONT_SIZE_RATIO = 0.135;
@@ -29,7 +30,12 @@ function TypesetCover({ text, color, width, align = 'left' }) {
       style={[
         styles.cover,
         align === 'right' && styles.alignedRight,
-        { padding: width * 0.1, backgroundColor: color },
+        {
+          padding: width * 0.1,
+          backgroundColor: color,
+          // Separates a teal cover from a card of the same color.
+          boxShadow: `inset 0 0 0 1px ${colors.heroTrack}`,
+        },
       ]}>
       <Text
         variant="bookTitle"
@@ -51,7 +57,11 @@ function TypesetCover({ text, color, width, align = 'left' }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, justifyContent: 'space-between' },
+  cover: {
+    flex: 1,
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.cover,
+  },
   alignedRight: { alignItems: 'flex-end' },
 });
 

@@ -52,13 +52,13 @@ function defineTourTest(tour, variant, inspectScene) {
         await app.waitUntilRendered({
           isLoading: sceneName.endsWith('.loading'),
         });
-        await inspectScene(app.page, sceneName);
+        await inspectScene(app, sceneName);
       });
     }
   });
 }
 
-/** Defines a test for each tour of `variant`, which calls `inspectScene(page, sceneName)`. */
+/** Defines a test for each tour of `variant`, which calls `inspectScene(app, sceneName)`. */
 export function defineTourTests(variant, inspectScene) {
   const tours = TOURS.filter(
     tour => tour.hasVariants || variant === DEFAULT_VARIANT,

@@ -8,7 +8,7 @@ import { captureScreen } from './captureScreen';
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 
 for (const variant of [DEFAULT_VARIANT, ...Object.values(VARIANTS)]) {
-  defineTourTests(variant, (page, sceneName) =>
+  defineTourTests(variant, ({ page }, sceneName) =>
     captureScreen(page, {
       path: path.join(OUTPUT_DIRECTORY, variant.name, `${sceneName}.png`),
     }),

@@ -40,7 +40,7 @@ test('listTextColors reads the background of the nearest view', async ({
 }) => {
   const page = await openRestyledButton(
     openDevice,
-    'background: rgb(1 2 3) !important;',
+    'background: rgb(1 2 3) !important; transition: none;',
   );
 
   const texts = await page.evaluate(listTextColors);

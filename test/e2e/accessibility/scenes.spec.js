@@ -58,7 +58,7 @@ async function expectContrast(page, minRatio) {
   expect.soft(lowContrastTexts).toEqual([]);
 }
 
-defineTourTests(DEFAULT_VARIANT, async page => {
+defineTourTests(DEFAULT_VARIANT, async ({ page }) => {
   await expectUsableLayout(page);
   await expectContrast(page, AA_CONTRAST_RATIO);
   await expectNoAxeViolation(page);
@@ -73,11 +73,18 @@ const DARK_LARGE_TEXT = {
   },
 };
 
-defineTourTests(DARK_LARGE_TEXT, async page => {
+defineTourTests(DARK_LARGE_TEXT, async ({ page }) => {
   await expectUsableLayout(page);
   await expectContrast(page, AA_CONTRAST_RATIO);
 });
 
-for (const variant of [VARIANTS.highContrastLight, VARIANTS.highContrastDark]) {
-  defineTourTests(variant, page => expectContrast(page, AAA_CONTRAST_RATIO));
-}
+// Switching the color scheme in each scene costs less than a second pass.
+defineTourTests(VARIANTS.highContrastLight, async app => {
+  await expectContrast(app.page, AAA_CONTRAST_RATIO);
+  const { colorScheme } = await app.device.getState();
+  await app.device.setState({
+    colorScheme: colorScheme === 'dark' ? 'light' : 'dark',
+  });
+  await app.waitUntilRendered({ isLoading: false });
+  await expectContrast(app.page, AAA_CONTRAST_RATIO);
+});

@@ -29,7 +29,7 @@ const signInStates = {
 };
 
 const settingsStates = {
-  name: 'settings, rewards and calendar states',
+  name: 'calendar, settings, reward and session states',
   prepareAccount: () => getSeededAccount('Reader'),
   deviceState: { notificationPermission: 'denied', calendarResult: 'denied' },
   scenes: {
@@ -62,15 +62,8 @@ const settingsStates = {
       await app.pressButton('Use 25 points');
       await app.waitForText('Redeemed.');
     },
-  },
-};
-
-const expiredSession = {
-  name: 'expired session',
-  prepareAccount: () => getSeededAccount('Reader'),
-  scenes: {
     'HomeTab.session-expired': async app => {
-      await app.getControl('button', /^How Votes Are Counted/).waitFor();
+      await app.openRoute('HomeTab');
       await app.interceptRequests(route =>
         route.fulfill({ status: 401, json: { code: 'invalid_token' } }),
       );
@@ -81,4 +74,4 @@ const expiredSession = {
   },
 };
 
-export const accountTours = [signInStates, settingsStates, expiredSession];
+export const accountTours = [signInStates, settingsStates];

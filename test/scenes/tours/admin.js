@@ -62,38 +62,32 @@ const adminDialogs = {
   },
 };
 
-const newRows = {
-  name: 'adding to an empty library',
-  isSeeded: false,
-  prepareAccount: library => library.createLibrarian(),
-  scenes: {
-    'AdminCategory.new': app =>
-      app.openRoute('AdminCategories', 'Add category'),
-    'AdminCategory.delete-dialog': async app => {
-      await app.fillFields({ Name: 'Civil rights' });
-      await app.pressButtons('Save', /^Civil rights/, 'Delete category');
-    },
-    'AdminEvent.new': app => app.openRoute('AdminEvents', 'Add event'),
-    'AdminEvent.invalid': app => app.pressButton('Publish'),
-    'AdminReward.new': app => app.openRoute('AdminRewards', 'Add reward'),
-    'AdminReward.invalid': app => app.pressButton('Save'),
-    'AdminTitle.new': app => app.openRoute('AdminTitles', 'Add title'),
-    'AdminTitle.invalid': app => app.pressButton('Publish'),
-    'AdminTitle.upload-failed': async app => {
-      await app.pickFile('Choose file', DAMAGED_FILE);
-      await app.waitForText('The upload failed.');
-    },
-    'AdminTitle.uploading': async app => {
-      await app.interceptRequests(() => {});
-      await app.pickFile('Choose file', buildSampleEpub());
-      await app.getControl('button', 'Cancel upload').waitFor();
-    },
-    'AdminTitle.uploaded': async app => {
-      await app.restoreRequests();
-      await app.waitForText('Details read from the file');
-    },
-    'AdminTitle.delete-dialog': app => app.pressButton('Delete draft'),
+export const newRowScenes = {
+  'AdminCategory.new': app => app.openRoute('AdminCategories', 'Add category'),
+  'AdminCategory.delete-dialog': async app => {
+    await app.fillFields({ Name: 'Archive' });
+    await app.pressButtons('Save', /^Archive/, 'Delete category');
   },
+  'AdminEvent.new': app => app.openRoute('AdminEvents', 'Add event'),
+  'AdminEvent.invalid': app => app.pressButton('Publish'),
+  'AdminReward.new': app => app.openRoute('AdminRewards', 'Add reward'),
+  'AdminReward.invalid': app => app.pressButton('Save'),
+  'AdminTitle.new': app => app.openRoute('AdminTitles', 'Add title'),
+  'AdminTitle.invalid': app => app.pressButton('Publish'),
+  'AdminTitle.upload-failed': async app => {
+    await app.pickFile('Choose file', DAMAGED_FILE);
+    await app.waitForText('The upload failed.');
+  },
+  'AdminTitle.uploading': async app => {
+    await app.interceptRequests(() => {});
+    await app.pickFile('Choose file', buildSampleEpub());
+    await app.getControl('button', 'Cancel upload').waitFor();
+  },
+  'AdminTitle.uploaded': async app => {
+    await app.restoreRequests();
+    await app.waitForText('Details read from the file');
+  },
+  'AdminTitle.delete-dialog': app => app.pressButton('Delete draft'),
 };
 
-export const adminTours = [adminScreens, adminDialogs, newRows];
+export const adminTours = [adminScreens, adminDialogs];

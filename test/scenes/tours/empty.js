@@ -1,4 +1,5 @@
 import { createRouteScenes } from '../routeSteps';
+import { newRowScenes } from './admin';
 
 async function openEmptyCategory(app) {
   await app.library.createCategory({ name: 'Civil rights' });
@@ -45,6 +46,7 @@ const newLibrarian = {
       'AdminRedemptions',
     ]),
     'Category.empty-for-librarian': openEmptyCategory,
+    ...newRowScenes,
   },
 };
 

@@ -1,5 +1,4 @@
 import { buildSingleChapterBook } from '../../support/reader/bookContent.mjs';
-import { getSeededAccount } from '../sampleData';
 
 const EPUB_TITLE = 'The Long Road to the Ballot';
 const PDF_TITLE = 'A Guide to Election Law';
@@ -43,26 +42,21 @@ async function receiveRemotePosition(app) {
   await app.device.runBackgroundFetch();
 }
 
-const readerSheets = {
-  name: 'reader and its sheets',
-  hasVariants: true,
-  prepareAccount: () => getSeededAccount('Reader'),
-  scenes: {
-    'Reader.content': app => app.readBook(EPUB_TITLE),
-    'Reader.contents-sheet': app => app.pressButton('Contents'),
-    'Reader.bookmarks-sheet': app => app.selectTab('Bookmarks'),
-    'Reader.notes-sheet': app => app.selectTab('Notes'),
-    'Reader.note-editor': app => app.pressButton(/^Edit note/),
-    'Reader.text-sheet': app => app.pressButtons('Save', 'Text'),
-    'Reader.menu-sheet': app => app.pressButtons('Close', 'More options'),
-    'Reader.go-to-sheet': app => app.pressButton(/^Go to/),
-    'Reader.search-results': async app => {
-      await app.pressButtons('Close', 'Search in this book');
-      await app.enterQuery('ballot');
-      await app.waitForText(/\d+ results/);
-    },
-    'Reader.listening': app => app.pressButtons('Close', 'Listen'),
+export const readerSheetScenes = {
+  'Reader.content': app => app.readBook(EPUB_TITLE),
+  'Reader.contents-sheet': app => app.pressButton('Contents'),
+  'Reader.bookmarks-sheet': app => app.selectTab('Bookmarks'),
+  'Reader.notes-sheet': app => app.selectTab('Notes'),
+  'Reader.note-editor': app => app.pressButton(/^Edit note/),
+  'Reader.text-sheet': app => app.pressButtons('Save', 'Text'),
+  'Reader.menu-sheet': app => app.pressButtons('Close', 'More options'),
+  'Reader.go-to-sheet': app => app.pressButton(/^Go to/),
+  'Reader.search-results': async app => {
+    await app.pressButtons('Close', 'Search in this book');
+    await app.enterQuery('ballot');
+    await app.waitForText(/\d+ results/);
   },
+  'Reader.listening': app => app.pressButtons('Close', 'Listen'),
 };
 
 const epubStates = {
@@ -154,4 +148,4 @@ const pdfStates = {
   },
 };
 
-export const readerTours = [readerSheets, epubStates, pdfStates];
+export const readerTours = [epubStates, pdfStates];

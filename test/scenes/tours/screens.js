@@ -8,6 +8,7 @@ import {
   LONG_TITLE,
   THAI_TITLE,
 } from '../sampleData';
+import { readerSheetScenes } from './reader';
 
 const signedOutScreens = {
   name: 'signed-out screens',
@@ -20,51 +21,48 @@ const signedOutScreens = {
   ]),
 };
 
-const libraryScreens = {
-  name: 'library screens',
-  hasVariants: true,
-  prepareAccount: () => getSeededAccount('Reader'),
-  scenes: {
-    ...createRouteScenes('content', [
-      'HomeTab',
-      'Inbox',
-      'EventsTab',
-      'EventDetail',
-      'Browse',
-      'Category',
-    ]),
-    'Category.filters': app => app.pressButton('Filter and sort'),
-    'Category.sort-sheet': app => app.pressButton(/^Sort/),
-    'Browse.search-results': async app => {
-      await app.openRoute('Browse');
-      await app.enterQuery('ballot');
-      await app.waitForText('Found inside books');
-    },
-    'Book.content': app => app.openRoute('Book'),
-    'Book.citation-sheet': app => app.pressButton('Cite this book'),
-    'ShelfTab.content': app => app.openRoute('ShelfTab'),
-    'ShelfTab.queue': app => app.selectTab('Queue'),
-    'ShelfTab.history': app => app.selectTab('History'),
+const libraryScenes = {
+  ...createRouteScenes('content', [
+    'HomeTab',
+    'Inbox',
+    'EventsTab',
+    'EventDetail',
+    'Browse',
+    'Category',
+  ]),
+  'Category.filters': app => app.pressButton('Filter and sort'),
+  'Category.sort-sheet': app => app.pressButton(/^Sort/),
+  'Browse.search-results': async app => {
+    await app.openRoute('Browse');
+    await app.enterQuery('ballot');
+    await app.waitForText('Found inside books');
   },
+  'Book.content': app => app.openRoute('Book'),
+  'Book.citation-sheet': app => app.pressButton('Cite this book'),
+  'ShelfTab.content': app => app.openRoute('ShelfTab'),
+  'ShelfTab.queue': app => app.selectTab('Queue'),
+  'ShelfTab.history': app => app.selectTab('History'),
 };
 
-const profileScreens = {
-  name: 'profile screens',
+const profileScenes = createRouteScenes('content', [
+  'ProfileTab',
+  'EditProfile',
+  'Rewards',
+  'PointsHistory',
+  'Redemptions',
+  'SavedTitles',
+  'Notebook',
+  'NotebookEntry',
+  'Settings',
+  'DeleteAccount',
+  'Help',
+]);
+
+const signedInScreens = {
+  name: 'signed-in screens',
   hasVariants: true,
   prepareAccount: () => getSeededAccount('Reader'),
-  scenes: createRouteScenes('content', [
-    'ProfileTab',
-    'EditProfile',
-    'Rewards',
-    'PointsHistory',
-    'Redemptions',
-    'SavedTitles',
-    'Notebook',
-    'NotebookEntry',
-    'Settings',
-    'DeleteAccount',
-    'Help',
-  ]),
+  scenes: { ...libraryScenes, ...profileScenes, ...readerSheetScenes },
 };
 
 const edgeCaseText = {
@@ -89,9 +87,4 @@ const edgeCaseText = {
   },
 };
 
-export const screenTours = [
-  signedOutScreens,
-  libraryScreens,
-  profileScreens,
-  edgeCaseText,
-];
+export const screenTours = [signedOutScreens, signedInScreens, edgeCaseText];
