@@ -22,10 +22,20 @@ function createProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/jest/layoutEvents.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest/failOnConsole.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/jest/failOnConsole.js',
+      '<rootDir>/test/support/jest/stackTraceLimit.js',
+    ],
+    // React reads these for every element, and a global is slow to look up in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    transform: {
+      '/(lib/module|@noble)/.+\\.js$':
+        '<rootDir>/test/support/jest/esModuleTransformer.cjs',
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+      '/lib/commonjs/.+\\.js$',
     ],
   };
 }
@@ -43,7 +53,6 @@ module.exports = {
     createProject('android', [
       '**/test/{unit,flows}/**/*.{android,platforms}.test.js',
       '**/test/flows/acceptance/**/*.test.js',
-      '!**/*.ios.test.js',
     ]),
   ],
 };

@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: { launchOptions: getLaunchOptions(), screenshot: 'only-on-failure' },
   projects: [
-    { name: 'page', testMatch: 'page/**/*.spec.{js,mjs}' },
-    { name: 'app', testMatch: '*.spec.{js,mjs}', testIgnore: 'page/**' },
+    { name: 'page', testMatch: 'page/**/*.spec.js' },
+    { name: 'app', testMatch: '*.spec.js', testIgnore: 'page/**' },
   ],
 });

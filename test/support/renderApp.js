@@ -1,11 +1,5 @@
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
-import {
-  act,
-  configure,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import WebSocket from 'ws';
 
 import { DeviceContext } from '../../dev/fakes/components/DeviceContext';
@@ -15,16 +9,11 @@ import App from '../../src/App';
 import { createTestDevice } from './createTestDevice';
 import { testComponents } from './device/testComponents';
 import { WINDOW_SIZE } from './jest/addLayout';
+import './jest/configureTestingLibrary';
 
 let runningDevice = null;
 
-configure({ asyncUtilTimeout: 15_000 });
 Dimensions.set({ window: { ...WINDOW_SIZE, scale: 3, fontScale: 1 } });
-
-beforeEach(() => {
-  // A real server answers at any time, so updates cannot all happen inside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
 
 afterEach(() => {
   runningDevice?.terminateProcess();

@@ -1,23 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
 import { buildEpub } from './buildEpub.mjs';
+import { buildChapter, listNumbers } from './reader/bookContent.mjs';
 
-function listNumbers(count) {
-  return Array.from({ length: count }, (_, index) => index + 1);
-}
-
-function buildChapter(chapterNumber, paragraphCount) {
-  const paragraphs = listNumbers(paragraphCount).map(
-    number =>
-      `<p>Paragraph ${number} of chapter ${chapterNumber}. Every ballot is counted in public, and anyone may check the result.</p>`,
-  );
-  return { body: `<h1>Chapter ${chapterNumber}</h1>${paragraphs.join('')}` };
-}
-
-/** Each paragraph starts with "Paragraph P of chapter C." `paddingBytes` enlarges the file. */
+/** Returns a file of `buildChapter` chapters. `paddingBytes` enlarges it. */
 export function buildSampleEpub({
   chapterCount = 3,
-  paragraphCount = 30,
+  paragraphCount,
   paddingBytes = 0,
   ...metadata
 } = {}) {

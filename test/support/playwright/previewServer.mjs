@@ -22,7 +22,13 @@ export async function servePreview(buildDirectory, apiUrl) {
     // The proxy logs an error for each socket that a closed page drops.
     logLevel: 'silent',
     build: { outDir: buildDirectory },
-    preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(apiUrl) },
+    preview: {
+      host: '127.0.0.1',
+      port: 0,
+      proxy: createApiProxy(apiUrl),
+      // Otherwise Vite compresses the whole bundle for every launch.
+      headers: { 'Content-Encoding': 'identity' },
+    },
   });
   return { url: server.resolvedUrls.local[0], close: () => server.close() };
 }

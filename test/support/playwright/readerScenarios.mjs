@@ -1,14 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { buildBook } from '../reader/bookContent.mjs';
 import { ReaderDriver } from './ReaderDriver.mjs';
 
 /** A reader with one title on loan: three chapters, unless `titleFields` has a `file`. */
 export async function createLoan(library, titleFields) {
-  const title = await library.createTitle({
-    file: { name: 'sample.epub', bytes: buildBook() },
-    ...titleFields,
-  });
+  const title = await library.createTitle(titleFields);
   const account = await library.createReader();
   await account.borrowTitle(title);
   return { title, account };

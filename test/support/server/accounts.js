@@ -14,21 +14,30 @@ export function createApiClient(apiUrl) {
 }
 
 /** Signs up a user and returns the User row with its password and API helpers. */
-export async function createAccount(apiUrl, fields) {
+export async function createAccount(apiUrl, fields, getClockOffset) {
   const publicClient = createApiClient(apiUrl);
   const { email, password } = fields;
   const { data: session } = await publicClient.post('/auth/signup', fields);
 
-  // A new token for each request stays valid however far a test moves the server clock.
-  const client = createApiClient(apiUrl);
-  client.interceptors.request.use(async config => {
-    const { data } = await publicClient.post('/auth/login', {
-      email,
-      password,
-    });
-    config.headers.Authorization = `Bearer ${data.accessToken}`;
+  let { accessToken } = session;
+  let tokenClockOffset = getClockOffset();
+
+  // Moving the server clock can expire the token, so the client then signs in again.
+  async function addAccessToken(config) {
+    if (tokenClockOffset !== getClockOffset()) {
+      const response = await publicClient.post('/auth/login', {
+        email,
+        password,
+      });
+      accessToken = response.data.accessToken;
+      tokenClockOffset = getClockOffset();
+    }
+    config.headers.Authorization = `Bearer ${accessToken}`;
     return config;
-  });
+  }
+
+  const client = createApiClient(apiUrl);
+  client.interceptors.request.use(addAccessToken);
 
   async function createTitleRow(path, title) {
     const response = await client.post(path, {

@@ -15,12 +15,16 @@ export function connectLibrary({ apiUrl, receivedMail }) {
 
   function createReader(fields) {
     accountCount += 1;
-    return createAccount(apiUrl, {
-      email: `user${accountCount}@example.org`,
-      password: 'test-password',
-      displayName: `Reader ${accountCount}`,
-      ...fields,
-    });
+    return createAccount(
+      apiUrl,
+      {
+        email: `user${accountCount}@example.org`,
+        password: 'test-password',
+        displayName: `Reader ${accountCount}`,
+        ...fields,
+      },
+      () => clockOffsetMs,
+    );
   }
 
   async function createLibrarian(fields) {
@@ -70,7 +74,6 @@ export function connectLibrary({ apiUrl, receivedMail }) {
     createReader,
     getAdminClient,
     grantPoints,
-    listMail: () => [...receivedMail],
     waitForMail,
   };
 }

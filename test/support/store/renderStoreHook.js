@@ -1,17 +1,11 @@
-import { configure, renderHook, waitFor } from '@testing-library/react-native';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '../../../src/i18n';
 import { ServicesContext } from '../../../src/ServicesContext';
 import { useSession } from '../../../src/store/session';
 import StoreProvider from '../../../src/store/StoreProvider';
-
-configure({ asyncUtilTimeout: 15_000 });
-
-beforeEach(() => {
-  // A real server answers at any time, so updates cannot all happen inside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+import '../jest/configureTestingLibrary';
 
 function AccountGuard({ children }) {
   return useSession().user && children;
