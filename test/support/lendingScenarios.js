@@ -11,6 +11,13 @@ export async function createLibraryWithTitle(titleFields) {
   return { library, title, account };
 }
 
+/** The same library, with the title on loan to `account`. */
+export async function createLibraryWithLoan(titleFields) {
+  const { library, title, account } = await createLibraryWithTitle(titleFields);
+  const loan = await account.borrowTitle(title);
+  return { library, title, account, loan };
+}
+
 /** The same library, with the title's only copy on loan to `borrower`. */
 export async function createLibraryWithLentTitle() {
   const { library, title, account } = await createLibraryWithTitle();

@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { openBookDetail, pressButton } from './appActions';
 import { createScriptedPage } from './createScriptedPage';
-import { createLibraryWithTitle } from './lendingScenarios';
+import {
+  createLibraryWithLoan,
+  createLibraryWithTitle,
+} from './lendingScenarios';
 import { renderApp } from './renderApp';
 
 export function findSlider() {
@@ -15,34 +18,44 @@ export function expectLastCommand(page, type, fields) {
   );
 }
 
-/** Launches the App and presses Borrow, without waiting for the book to open. */
-export async function borrowBook({
-  titleFields,
-  pageOptions,
-  interceptRequest = null,
-  ...deviceState
-} = {}) {
-  const { library, title, account } = await createLibraryWithTitle(titleFields);
-  const device = await renderApp({ library, account, ...deviceState });
+async function renderWithScriptedPage({ pageOptions, ...appOptions }) {
+  const device = await renderApp(appOptions);
   const page = createScriptedPage(pageOptions);
   device.setWebViewPage(page.loadPage);
-  device.interceptRequests(interceptRequest);
-
-  await openBookDetail(title);
-  await pressButton('Borrow');
-  return { library, title, account, device, page };
+  return { device, page };
 }
 
-/** Borrows a book and resolves when the Reader shows its first page. */
-export async function renderReader(options) {
-  const context = await borrowBook(options);
+async function openLoanFromHome() {
+  await pressButton(/^(Start|Continue) reading,/);
   await findSlider();
+}
+
+/** Launches the App and presses Borrow, without waiting for the book to open. */
+export async function borrowBook({ titleFields, ...options }) {
+  const { library, title, account } = await createLibraryWithTitle(titleFields);
+  const context = await renderWithScriptedPage({
+    library,
+    account,
+    ...options,
+  });
+  await openBookDetail(title);
+  await pressButton('Borrow');
   return context;
 }
 
-/** Leaves the Reader and opens the same book again from Book Detail. */
+/** Opens a book that is on loan and resolves when the Reader shows its first page. */
+export async function renderReader({ titleFields, ...options } = {}) {
+  const { library, title, account } = await createLibraryWithLoan(titleFields);
+  const context = await renderWithScriptedPage({
+    library,
+    account,
+    ...options,
+  });
+  await openLoanFromHome();
+  return { title, account, ...context };
+}
+
 export async function reopenBook() {
   await pressButton('Back');
-  await pressButton('Read');
-  await findSlider();
+  await openLoanFromHome();
 }

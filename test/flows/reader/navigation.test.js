@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
-import { pressButton } from '../../support/appActions';
+import { fillFields, pressButton } from '../../support/appActions';
+import { WINDOW_SIZE } from '../../support/jest/addLayout';
 import {
   expectLastCommand,
   findSlider,
@@ -13,7 +18,7 @@ const LINK_URL = 'https://publisher.invalid/about';
 async function submitPageLabel(label) {
   await pressButton('More options');
   await pressButton('Go to page');
-  fireEvent.changeText(await screen.findByLabelText('Page'), label);
+  await fillFields({ Page: label });
   await pressButton('Go');
 }
 
@@ -33,6 +38,19 @@ it('refuses a page outside the book', async () => {
   expect(
     await screen.findByText('Enter a number from 1 to 40.'),
   ).toBeOnTheScreen();
+});
+
+it('jumps once, to where a drag of the slider ends', async () => {
+  const { page } = await renderReader();
+
+  fireGestureHandler(getByGestureTestId('progress-drag'), [
+    { x: 10 },
+    { x: 50 },
+    { x: WINDOW_SIZE.width / 2 },
+  ]);
+
+  await expectLastCommand(page, 'goTo', { target: { progress: 0.5 } });
+  expect(page.listCommands('goTo')).toHaveLength(1);
 });
 
 it('cites the current page', async () => {

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '../../support/appActions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+  selectTab,
+} from '../../support/appActions';
 import { expectLastCommand, renderReader } from '../../support/renderReader';
 
 const SELECTION = {
@@ -21,7 +26,7 @@ async function selectText() {
 
 async function typeNote() {
   await pressButton('Add note');
-  fireEvent.changeText(await screen.findByLabelText('Note'), NOTE);
+  await fillFields({ Note: NOTE });
 }
 
 async function openNoteList() {
@@ -59,6 +64,38 @@ it('saves a typed note when its sheet is closed', async () => {
 
   await expectLastCommand(page, 'setAnnotations', {
     annotations: [{ hasNote: true }],
+  });
+});
+
+describe('a tapped highlight', () => {
+  async function tapHighlight() {
+    const { page } = await selectText();
+    await pressButton('Highlight in green');
+    await expectLastCommand(page, 'setAnnotations', { annotations: [{}] });
+    const [{ id }] = page.listCommands('setAnnotations').at(-1).annotations;
+    page.sendMessage({ type: 'annotationTapped', id });
+    return { page, id };
+  }
+
+  it('takes another colour', async () => {
+    const { page, id } = await tapHighlight();
+
+    await pressControl('radio', 'Blue');
+
+    await expectLastCommand(page, 'setAnnotations', {
+      annotations: [{ id, colour: 'blue' }],
+    });
+  });
+
+  it('takes a note', async () => {
+    const { page, id } = await tapHighlight();
+
+    await fillFields({ Note: NOTE });
+    await pressButton('Save');
+
+    await expectLastCommand(page, 'setAnnotations', {
+      annotations: [{ id, hasNote: true }],
+    });
   });
 });
 

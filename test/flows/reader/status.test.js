@@ -9,6 +9,12 @@ import {
 import { buildSampleEpub } from '../../support/sampleBooks';
 
 const MEGABYTE = 1024 * 1024;
+const OUTDATED_WEB_VIEW = {
+  platform: 'android',
+  pageOptions: {
+    firstMessage: { type: 'failed', code: 'outdated_webview', message: '' },
+  },
+};
 
 function interceptFileRequests(getResponse) {
   return (config, sendRequest) =>
@@ -24,7 +30,7 @@ function borrowWithoutSpace() {
 
 it('shows the progress of the download', async () => {
   await borrowBook({
-    interceptRequest: interceptFileRequests(() => new Promise(() => {})),
+    requestInterceptor: interceptFileRequests(() => new Promise(() => {})),
   });
 
   expect(
@@ -54,7 +60,7 @@ it('opens the book on Retry once there is space', async () => {
 
 it('opens the book on Retry after a failed download', async () => {
   const { device } = await borrowBook({
-    interceptRequest: interceptFileRequests(() => ({
+    requestInterceptor: interceptFileRequests(() => ({
       status: 404,
       data: { code: 'not_found', message: 'The file is absent' },
     })),
@@ -77,13 +83,31 @@ it('opens an unreadable book again after Re-download', async () => {
   expect(await findSlider()).toBeOnTheScreen();
 });
 
-it('asks for an update when the web view is too old', async () => {
-  await borrowBook({
-    platform: 'android',
-    pageOptions: {
-      firstMessage: { type: 'failed', code: 'outdated_webview', message: '' },
-    },
-  });
+it('offers Re-download after three web views were killed before the first page', async () => {
+  const { device } = await renderReader();
+  const loadPage = jest.fn(() =>
+    queueMicrotask(device.terminateWebViewProcess),
+  );
+  device.setWebViewPage(loadPage);
+
+  device.terminateWebViewProcess();
+
+  await screen.findByRole('button', { name: 'Re-download' });
+  expect(loadPage).toHaveBeenCalledTimes(3);
+});
+
+it('asks for an update when the web view is too old for the text of a PDF', async () => {
+  await renderReader({ ...OUTDATED_WEB_VIEW, titleFields: { format: 'pdf' } });
+
+  await pressButton('Listen');
+
+  expect(
+    await screen.findByText(/^Update Android System WebView/),
+  ).toBeOnTheScreen();
+});
+
+it('asks for an update when the web view is too old for an EPUB', async () => {
+  await borrowBook(OUTDATED_WEB_VIEW);
 
   expect(
     await screen.findByText(/^Update Android System WebView/),

@@ -60,9 +60,9 @@ function NoteSheet({ annotation, isNew, onClose }) {
   }
 
   function confirmDeletion() {
-    const subject = hasNote() ? 'deleteNote' : 'deleteHighlight';
+    const titleKey = hasNote() ? 'notes.deleteNote' : 'notes.deleteHighlight';
     confirm({
-      title: t(`notes.${subject}`),
+      title: t(titleKey),
       message: t('notes.deleteMessage'),
       confirmLabel: t('notes.delete'),
       isDestructive: true,

@@ -18,7 +18,8 @@ export function useBookState(titleId) {
 
   function reportFailure(code) {
     // The system may have purged the temporary PDF, so it is decrypted again once.
-    if (book.format === 'pdf' && !hasReopenedRef.current) {
+    const isUnreadablePdf = book.format === 'pdf' && code === 'unreadable_book';
+    if (isUnreadablePdf && !hasReopenedRef.current) {
       hasReopenedRef.current = true;
       reopen();
     } else {

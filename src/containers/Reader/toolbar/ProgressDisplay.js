@@ -35,7 +35,7 @@ function getPreviewCaptions(t, progress, { contents }) {
   };
 }
 
-function Caption(textProps) {
+function ToolbarCaption(textProps) {
   return (
     <Text
       variant="caption"
@@ -87,10 +87,10 @@ function ProgressDisplay({ onTurnPage }) {
         />
       </View>
       <View style={[styles.captions, !isLargeText && styles.captionRow]}>
-        <Caption style={!isLargeText && styles.fill}>
+        <ToolbarCaption style={!isLargeText && styles.fill}>
           {captions.chapter}
-        </Caption>
-        <Caption>{captions.progress}</Caption>
+        </ToolbarCaption>
+        <ToolbarCaption>{captions.progress}</ToolbarCaption>
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 /**
  * Returns a function that resolves the page's `bytesRequested` and
- * `pagesRequested` messages to their answers. `pageCount` is set for a PDF.
+ * `pagesRequested` messages to their responses. `pageCount` is set for a PDF.
  */
 export function createRequestResponder({ book, pageCount = 0, encoding }) {
   let pageTextsPromise = null;
@@ -34,10 +34,10 @@ export function createRequestResponder({ book, pageCount = 0, encoding }) {
 
   return async function respondToRequest(request) {
     const readData = request.type === 'bytesRequested' ? readBytes : readPages;
-    const answer = await readData(request).catch(error => ({
+    const response = await readData(request).catch(error => ({
       type: 'rejectRequest',
       message: error.message,
     }));
-    return { ...answer, requestId: request.requestId };
+    return { ...response, requestId: request.requestId };
   };
 }

@@ -1,22 +1,20 @@
+import {
+  hasFields,
+  isArrayOf,
+  isBoolean,
+  isCount,
+  isFraction,
+  isNullOr,
+  isOneOf,
+  isString,
+} from './validators';
+
 const MAX_RANGE_LENGTH = 1024 * 1024;
 
-const isString = value => typeof value === 'string';
-const isBoolean = value => typeof value === 'boolean';
-const isCount = value => Number.isSafeInteger(value) && value >= 0;
-const isFraction = value => Number.isFinite(value) && value >= 0 && value <= 1;
 const isId = value => isString(value) || isCount(value);
 const isPageNumber = value => isCount(value) && value >= 1;
 const isRangeLength = value =>
   isCount(value) && value >= 1 && value <= MAX_RANGE_LENGTH;
-
-const isOneOf = values => value => values.includes(value);
-const isNullOr = isValid => value => value === null || isValid(value);
-const isArrayOf = isValid => value =>
-  Array.isArray(value) && value.every(isValid);
-const hasFields = validators => value =>
-  typeof value === 'object' &&
-  value !== null &&
-  Object.entries(validators).every(([name, isValid]) => isValid(value[name]));
 
 const isContents = isArrayOf(
   hasFields({
