@@ -41,7 +41,13 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
-    files: ['*.config.js', '**/*.{cjs,mjs}', 'benchmarks/**', 'test/**'],
+    files: [
+      '*.config.js',
+      '.prettierrc.js',
+      '**/*.{cjs,mjs}',
+      'benchmarks/**',
+      'test/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   {

@@ -7,7 +7,7 @@ export function sendMessage(type, fields) {
   window.ReactNativeWebView.postMessage(JSON.stringify({ type, ...fields }));
 }
 
-/** Resolves with the app's answer, which carries the same `requestId`. */
+/** Resolves with the app's response, which carries the same `requestId`. */
 export function sendRequest(type, fields) {
   lastRequestId += 1;
   const requestId = lastRequestId;
@@ -28,13 +28,13 @@ export function sendFailure(error) {
   }
 }
 
-function settleRequest(answer) {
-  const { resolve, reject } = pendingRequests.get(answer.requestId);
-  pendingRequests.delete(answer.requestId);
-  if (answer.type === 'rejectRequest') {
-    reject(new UnreadableBookError(answer.message));
+function settleRequest(response) {
+  const { resolve, reject } = pendingRequests.get(response.requestId);
+  pendingRequests.delete(response.requestId);
+  if (response.type === 'rejectRequest') {
+    reject(new UnreadableBookError(response.message));
   } else {
-    resolve(answer);
+    resolve(response);
   }
 }
 

@@ -9,7 +9,7 @@ import { createListening } from './features/listening';
 import { enableScreenReaderSupport } from './features/screenReader';
 import { createSearch } from './features/search';
 import { createSelection } from './features/selection';
-import { enableTaps } from './features/taps';
+import { enableTapsAndKeys } from './features/tapsAndKeys';
 import { Navigation } from './navigation/Navigation';
 import { Outline } from './navigation/Outline';
 import { reportPositions } from './navigation/position';
@@ -47,7 +47,7 @@ export async function openSession({ source, settings, labels, target }) {
   enableChapterContinuation(session);
   enableDeferredMedia(session);
   enableScreenReaderSupport(session);
-  enableTaps(session);
+  enableTapsAndKeys(session);
   reportPositions(session);
 
   sendMessage('bookOpened', describeBook(session));

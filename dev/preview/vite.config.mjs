@@ -10,7 +10,7 @@ const { API_URL, PREVIEW_PORT } = process.env;
 const logger = createLogger('warn', { allowClearScreen: false });
 
 // Each relaunch drops the app's WebSocket, which the proxy reports with a stack trace.
-function logError(message, options) {
+function logUnlessSocketError(message, options) {
   if (!message.includes('ws proxy')) {
     logger.error(message, options);
   }
@@ -18,7 +18,7 @@ function logError(message, options) {
 
 export default mergeConfig(createViteConfig({ isDevelopment: true }), {
   cacheDir: path.join(PROJECT_DIRECTORY, `node_modules/.vite-${PREVIEW_PORT}`),
-  customLogger: { ...logger, error: logError },
+  customLogger: { ...logger, error: logUnlessSocketError },
   server: {
     port: Number(PREVIEW_PORT),
     strictPort: true,

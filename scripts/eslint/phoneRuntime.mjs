@@ -84,7 +84,7 @@ export const phoneRuntimeConfigs = [
     },
   },
   {
-    files: ['src/theme.js', 'src/theme/**'],
+    files: ['src/theme.js'],
     rules: { 'no-restricted-syntax': ['error', ...RUNTIME_SYNTAX] },
   },
 ];

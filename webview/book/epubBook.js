@@ -37,9 +37,10 @@ function prepareSections(epub) {
     };
   });
   const sectionPaths = new Set(sections.map(section => section.id));
-  for (const item of epub.resources.manifest.filter(({ href }) =>
+  const spineItems = epub.resources.manifest.filter(({ href }) =>
     sectionPaths.has(href),
-  )) {
+  );
+  for (const item of spineItems) {
     item.mediaType = XHTML_MEDIA_TYPE;
   }
   return sections;

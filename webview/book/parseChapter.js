@@ -38,18 +38,21 @@ export async function createImageChapter(imageBlob) {
   return doc;
 }
 
+function getSvgSize(svg) {
+  const viewBox = svg.getAttribute('viewBox') ?? '';
+  const [width, height] = viewBox
+    .trim()
+    .split(/[\s,]+/)
+    .slice(2);
+  return {
+    width: width ?? svg.getAttribute('width'),
+    height: height ?? svg.getAttribute('height'),
+  };
+}
+
 function createSvgChapter(svgDocument) {
   const svg = svgDocument.documentElement;
-  const [
-    ,
-    ,
-    width = svg.getAttribute('width'),
-    height = svg.getAttribute('height'),
-  ] =
-    svg
-      .getAttribute('viewBox')
-      ?.trim()
-      .split(/[\s,]+/) ?? [];
+  const { width, height } = getSvgSize(svg);
   const stylesheetInstructions = [...svgDocument.childNodes].filter(
     node => node.nodeType === Node.PROCESSING_INSTRUCTION_NODE,
   );
@@ -68,7 +71,7 @@ function createSvgChapter(svgDocument) {
 }
 
 function parseAsHtml(source) {
-  // To the HTML parser <title/> is a start tag, which would swallow the chapter.
+  // To the HTML parser <title/> is a start tag, so the whole chapter would become its content.
   const html = source.replace(SELF_CLOSING_TAG, '<$1$2></$1>');
   const doc = new DOMParser().parseFromString(html, 'text/html');
   // Comments are serialised unescaped, so markup in one could pass the sanitiser and be parsed later.

@@ -1,44 +1,42 @@
 import { findQuote } from '../text/matching';
 import { getTextIndex } from '../text/TextIndex';
 
-export function createAnnotations({ book, view, marks }) {
+export function createAnnotations({ view, marks }) {
   let annotations = [];
   let drawnDocument = null;
 
   function findSpan({ locatorRange, quote }) {
-    const { index, doc } = view.location;
-    const destination = book.resolveLocator(locatorRange);
-    const range = destination?.index === index && destination.findRange(doc);
+    const range = view.findDisplayedRange(locatorRange);
     if (!range) {
       return null;
     }
     // The range is a whole page in a text source, and can hold other text after the book's file is replaced.
-    const textIndex = getTextIndex(doc);
+    const textIndex = getTextIndex(view.location.doc);
     const rangeSpan = textIndex.getSpan(range);
     const quoteSpan = findQuote(textIndex.text, quote, rangeSpan.start);
     return quoteSpan?.start < rangeSpan.end ? quoteSpan : null;
   }
 
-  function createMarks(annotation) {
+  function createMark(annotation) {
     const span = findSpan(annotation);
-    const color = view.settings.colors.highlights[annotation.colour];
-    return span
-      ? [
-          {
-            ...span,
-            color,
-            annotationId: annotation.id,
-            isUnderlined: annotation.hasNote,
-          },
-        ]
-      : [];
+    if (!span) {
+      return null;
+    }
+    return {
+      ...span,
+      color: view.settings.colors.highlights[annotation.colour],
+      annotationId: annotation.id,
+      isUnderlined: annotation.hasNote,
+    };
   }
 
   function drawAnnotations() {
     drawnDocument = view.location.doc;
     marks.setGroup(
       'annotations',
-      view.settings.isAnnotationEnabled ? annotations.flatMap(createMarks) : [],
+      view.settings.isAnnotationEnabled
+        ? annotations.map(createMark).filter(Boolean)
+        : [],
     );
   }
 

@@ -6,11 +6,10 @@ export function createBookmarks({ book, view }) {
   let visibleIds = [];
 
   function listVisibleIds() {
-    const { index, doc, point } = view.location;
+    const { index, point } = view.location;
     const currentLocator = book.createLocator(index, point);
     function isVisible({ locator }) {
-      const destination = book.resolveLocator(locator);
-      const range = destination?.index === index && destination.findRange(doc);
+      const range = view.findDisplayedRange(locator);
       // A page of a text source can fill several screens, all with the same locator.
       return (
         locator === currentLocator ||

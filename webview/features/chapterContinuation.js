@@ -43,7 +43,7 @@ export function enableChapterContinuation({ book, view, labels }) {
   }
 
   function handleTouchEnd({ changedTouches: [touch] }) {
-    if (!drag || view.location.doc.getSelection()?.type === 'Range') {
+    if (!drag || view.hasSelection()) {
       return;
     }
     const forwardDistance = view.location.isVertical

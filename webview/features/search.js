@@ -7,6 +7,8 @@ const MAX_RESULT_COUNT = 500;
 const MAX_QUERY_LENGTH = 200;
 const CONTEXT_LENGTH = 60;
 const PROGRESS_STEP = 0.05;
+const FIRST_WORD = /^\S* /;
+const LAST_WORD = / \S*$/;
 const LONE_SURROGATE = /\p{Cs}/gu;
 
 const cleanText = text =>
@@ -19,16 +21,11 @@ function findContext(text, { start, end }) {
     .split('\n')
     .at(-1);
   const after = text.slice(end, end + CONTEXT_LENGTH).split('\n')[0];
-  return {
-    before: (before.length === CONTEXT_LENGTH
-      ? before.replace(/^\S* /, '')
-      : before
-    ).trimStart(),
-    after: (after.length === CONTEXT_LENGTH
-      ? after.replace(/ \S*$/, '')
-      : after
-    ).trimEnd(),
-  };
+  const wordsBefore =
+    before.length === CONTEXT_LENGTH ? before.replace(FIRST_WORD, '') : before;
+  const wordsAfter =
+    after.length === CONTEXT_LENGTH ? after.replace(LAST_WORD, '') : after;
+  return { before: wordsBefore.trimStart(), after: wordsAfter.trimEnd() };
 }
 
 export function createSearch(session) {

@@ -3,7 +3,7 @@ import { describePoint } from '../navigation/position';
 import { getTextIndex } from '../text/TextIndex';
 
 // Dragging a handle fires selectionchange for every character.
-const DEBOUNCE_MILLISECONDS = 100;
+const DEBOUNCE_MS = 100;
 
 export function createSelection(session) {
   const { book, view } = session;
@@ -12,13 +12,12 @@ export function createSelection(session) {
 
   function describeSelection() {
     const { index, doc } = view.location;
-    const selection = doc.getSelection();
-    if (!view.settings.isAnnotationEnabled || selection?.type !== 'Range') {
+    if (!view.settings.isAnnotationEnabled || !view.hasSelection()) {
       return null;
     }
     const textIndex = getTextIndex(doc);
     const blockSpans = textIndex.splitSpan(
-      textIndex.getSpan(selection.getRangeAt(0)),
+      textIndex.getSpan(doc.getSelection().getRangeAt(0)),
     );
     if (blockSpans.length === 0) {
       return null;
@@ -42,7 +41,7 @@ export function createSelection(session) {
 
   function scheduleReport() {
     clearTimeout(timeoutId);
-    timeoutId = setTimeout(reportSelection, DEBOUNCE_MILLISECONDS);
+    timeoutId = setTimeout(reportSelection, DEBOUNCE_MS);
   }
 
   view.events.on('load', doc =>

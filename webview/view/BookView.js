@@ -100,6 +100,17 @@ export class BookView {
     );
   }
 
+  hasSelection() {
+    return this.location?.doc.getSelection()?.type === 'Range';
+  }
+
+  /** Returns the range of `locator` when it lies in the displayed section, or null. */
+  findDisplayedRange(locator) {
+    const { index, doc } = this.location;
+    const destination = this.#book.resolveLocator(locator);
+    return destination?.index === index ? destination.findRange(doc) : null;
+  }
+
   /** A fixed-layout spread shows two documents, so this can differ from `location.index`. */
   getSectionIndex(doc) {
     return this.#sectionIndexes.get(doc);

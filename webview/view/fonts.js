@@ -45,9 +45,10 @@ function hasCharacterInRange(text, unicodeRange) {
  */
 export function addReaderFonts(doc, fontFamily) {
   const text = doc.body.textContent;
-  for (const element of document.querySelectorAll(
+  const fontElements = document.querySelectorAll(
     `[data-font-family="${fontFamily}"]`,
-  )) {
+  );
+  for (const element of fontElements) {
     if (hasCharacterInRange(text, element.dataset.unicodeRange)) {
       doc.fonts.add(getFontFace(element));
     }

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 
 import {
   buildBook,
@@ -198,14 +198,30 @@ test('keeps the position through a reflow after turning into the previous chapte
   expect(await reader.getVisibleText()).toContain(excerpt.split(' ')[0]);
 });
 
-test('has no WCAG violation that axe detects', async ({ reader }) => {
-  await reader.openEpub(buildBook(), {
-    settings: { ...DARK_SETTINGS, mode: 'scroll', isScreenReaderEnabled: true },
+for (const [documentName, getFrame] of [
+  ['the page', reader => reader.page.mainFrame()],
+  ['a chapter', reader => reader.frame],
+]) {
+  test(`has no WCAG violation in ${documentName}`, async ({ reader }) => {
+    await reader.openEpub(buildBook(), {
+      settings: {
+        ...DARK_SETTINGS,
+        mode: 'scroll',
+        isScreenReaderEnabled: true,
+      },
+    });
+    const frame = getFrame(reader);
+    // The Content-Security-Policy would block a script element.
+    await frame.evaluate(axe.source);
+
+    const { violations } = await frame.evaluate(() =>
+      window.axe.run({
+        iframes: false,
+        preload: false,
+        runOnly: ['wcag2a', 'wcag2aa'],
+      }),
+    );
+
+    expect(violations).toEqual([]);
   });
-
-  const { violations } = await new AxeBuilder({ page: reader.page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-
-  expect(violations).toEqual([]);
-});
+}

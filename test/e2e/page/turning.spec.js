@@ -9,6 +9,17 @@ const MIDDLE = { href: 'chapter-2.xhtml#p30' };
 const CHAPTER_START = { href: 'chapter-2.xhtml' };
 const CHAPTER_END = { href: 'chapter-2.xhtml#p60' };
 
+/** Runs in the browser. Frames continue with a constant timestamp, so no animation ends by itself. */
+function pauseFrameClock() {
+  const requestFrame = window.requestAnimationFrame;
+  window.requestAnimationFrame = callback => requestFrame(() => callback(0));
+  return {
+    resume() {
+      window.requestAnimationFrame = requestFrame;
+    },
+  };
+}
+
 test.describe('paged mode', () => {
   for (const [gesture, expectedSign, performGesture] of [
     ['a swipe to the left', 1, reader => reader.swipeScreen({ deltaX: -300 })],
@@ -128,6 +139,26 @@ test.describe('paged mode', () => {
     );
 
     await expect.poll(() => reader.listMoves()).toHaveLength(3);
+  });
+
+  test('turns two pages when a swipe starts during the animation of the last', async ({
+    reader,
+  }) => {
+    await reader.openEpub(buildBook());
+    await reader.turnPage();
+    const expectedPosition = await reader.turnPage();
+    await reader.goTo({ progress: 0 });
+    await reader.applySettings({ isMotionReduced: false });
+    const frameClock = await reader.page.evaluateHandle(pauseFrameClock);
+
+    await reader.swipeScreen({ deltaX: -300 });
+    await reader.page.evaluate(() => new Promise(requestAnimationFrame));
+    await reader.swipeScreen({ deltaX: -300 });
+    await frameClock.evaluate(clock => clock.resume());
+
+    await expect
+      .poll(() => reader.position.locator)
+      .toBe(expectedPosition.locator);
   });
 
   test('stays on the first page when turning back', async ({ reader }) => {

@@ -1,6 +1,7 @@
+import { serveHtml } from './loopback.mjs';
 import { readMarks, readVisibleText, selectElements } from './pageQueries.mjs';
 import { ReaderHost } from './ReaderHost.mjs';
-import { READER_PAGE_URL, readReaderPage } from './readerPage.mjs';
+import { readReaderPage } from './readerPage.mjs';
 
 export const PHONE_OPTIONS = {
   viewport: { width: 390, height: 760 },
@@ -14,6 +15,7 @@ export class ChromiumReader extends ReaderHost {
   page;
   pageErrors = [];
   requestedUrls = [];
+  #pageUrl;
 
   constructor(page) {
     // Android's web view dispatches the app's messages on document.
@@ -32,17 +34,14 @@ export class ChromiumReader extends ReaderHost {
   async connectBridge() {
     const { page } = this;
     page.on('pageerror', error => this.pageErrors.push(error.stack));
-    await page.route(/^http/, route => {
-      const url = route.request().url();
-      if (url === READER_PAGE_URL) {
-        return route.fulfill({
-          contentType: 'text/html',
-          body: readReaderPage(),
-        });
-      }
-      this.requestedUrls.push(url);
-      return route.abort();
-    });
+    this.#pageUrl = `${await serveHtml(readReaderPage())}/`;
+    await page.route(
+      ({ href }) => href.startsWith('http') && href !== this.#pageUrl,
+      route => {
+        this.requestedUrls.push(route.request().url());
+        return route.abort();
+      },
+    );
     await page.exposeFunction('postToApp', data => this.receiveMessage(data));
     await page.addInitScript(() => {
       window.ReactNativeWebView = { postMessage: window.postToApp };
@@ -54,7 +53,7 @@ export class ChromiumReader extends ReaderHost {
     await this.page.goto('about:blank');
     this.messages = [];
     this.readError = null;
-    await this.captureMessage({}, () => this.page.goto(READER_PAGE_URL));
+    await this.captureMessage({}, () => this.page.goto(this.#pageUrl));
   }
 
   get chapterFrames() {

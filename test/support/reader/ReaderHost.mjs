@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { DEFAULT_SETTINGS, LABELS } from './readerPage.mjs';
 
-const MESSAGE_TIMEOUT_MILLISECONDS = 20_000;
+const MESSAGE_TIMEOUT_MS = 20_000;
 
 /** The app's side of docs/reader-protocol.md. `postToPage` delivers a string to the page in any browser. */
 export class ReaderHost {
@@ -70,7 +70,7 @@ export class ReaderHost {
       Object.entries(expectedFields).every(
         ([name, value]) => message[name] === value,
       );
-    const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MILLISECONDS);
+    const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MS);
     while (!this.messages.slice(fromIndex).some(isExpected)) {
       await this.waitForNextMessage(signal).catch(cause => {
         throw new Error(

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import axios from 'axios';
 import axiosRetry from 'axios-retry';
 
+import { findFreePort, serveHtml } from './loopback.mjs';
 import { ReaderHost } from './ReaderHost.mjs';
 import { readReaderPage } from './readerPage.mjs';
 
@@ -14,18 +14,6 @@ const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: data => queuedMessages.push(data) };
   document.addEventListener('load', event => { window.chapterWindow = event.detail?.doc.defaultView ?? window.chapterWindow; }, true);
 </script>`;
-
-async function listenOnFreePort(server) {
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  return server.address().port;
-}
-
-async function findFreePort() {
-  const server = createServer();
-  const port = await listenOnFreePort(server);
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Drives the reader page in WebKitGTK's MiniBrowser, which needs an X display. */
 export class WebKitReader extends ReaderHost {
@@ -45,12 +33,7 @@ export class WebKitReader extends ReaderHost {
 
   async startBrowser() {
     const html = readReaderPage().replace('<head>', `<head>${BRIDGE_SCRIPT}`);
-    const pageServer = createServer((_request, response) => {
-      response
-        .writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' })
-        .end(html);
-    });
-    this.#pageUrl = `http://127.0.0.1:${await listenOnFreePort(pageServer)}/`;
+    this.#pageUrl = await serveHtml(html);
 
     const driverPort = await findFreePort();
     this.#driverProcess = spawn('WebKitWebDriver', [`--port=${driverPort}`], {

@@ -1,5 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:net';
+
+import { listenOnLoopback } from './loopback.mjs';
 
 /** Starts a loopback server that stands for a remote host and counts the connections made to it. */
 export async function startRemoteHost() {
@@ -8,8 +9,7 @@ export async function startRemoteHost() {
     remoteHost.connectionCount += 1;
     socket.destroy();
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
-  remoteHost.url = `http://127.0.0.1:${server.address().port}`;
+  remoteHost.url = await listenOnLoopback(server);
   return remoteHost;
 }
 

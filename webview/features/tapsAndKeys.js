@@ -1,10 +1,9 @@
 import { sendMessage } from '../bridge';
 import { enqueueTask } from '../taskQueue';
-import { findWideContent } from '../view/wideContent';
 import { findLink, followLink } from './links';
+import { filterTouchMoves } from './touchMoves';
 
 const EDGE_FRACTION = 0.22;
-const TOUCH_SLOP = 8;
 const INTERACTIVE_ELEMENTS =
   'audio, video, button, input, label, select, summary, textarea';
 const KEY_DIRECTIONS = {
@@ -28,32 +27,7 @@ function findTappedEdge({ clientX, view: eventWindow }) {
   return x > window.innerWidth * (1 - EDGE_FRACTION) ? 'right' : null;
 }
 
-/** The renderer takes every touchmove as a swipe, which would cancel an unsteady tap and block scrolling a wide table or formula. */
-function filterTouchMoves(doc) {
-  let start = null;
-  let isSwipe = false;
-
-  function handleTouchStart(event) {
-    [start] = event.changedTouches;
-    isSwipe = false;
-  }
-
-  function handleTouchMove(event) {
-    const [touch] = event.changedTouches;
-
-    isSwipe ||=
-      Math.hypot(touch.screenX - start.screenX, touch.screenY - start.screenY) >
-      TOUCH_SLOP;
-    if (!isSwipe || findWideContent(event.target)) {
-      event.stopPropagation();
-    }
-  }
-
-  doc.addEventListener('touchstart', handleTouchStart, { capture: true });
-  doc.addEventListener('touchmove', handleTouchMove, { capture: true });
-}
-
-export function enableTaps(session) {
+export function enableTapsAndKeys(session) {
   const { view, marks } = session;
   let hadSelection = false;
 
@@ -72,9 +46,6 @@ export function enableTaps(session) {
     }
   }
 
-  const hasSelection = () =>
-    view.location?.doc.getSelection()?.type === 'Range';
-
   function handleClick(event) {
     const link = findLink(event.target);
     if (link) {
@@ -84,7 +55,7 @@ export function enableTaps(session) {
       view.location.doc.getSelection().removeAllRanges();
     } else if (
       view.location &&
-      !hasSelection() &&
+      !view.hasSelection() &&
       !event.target.closest(INTERACTIVE_ELEMENTS)
     ) {
       handlePlainTap(event);
@@ -105,7 +76,7 @@ export function enableTaps(session) {
 
   function addListeners(doc) {
     doc.addEventListener('pointerdown', () => {
-      hadSelection = hasSelection();
+      hadSelection = view.hasSelection();
     });
     doc.addEventListener('click', handleClick);
     doc.addEventListener('keydown', handleKeyDown);
