@@ -14,6 +14,7 @@ from zipfile import ZipFile
 from sqlalchemy import Connection, MetaData, Table, func, select
 
 BATCH_SIZE = 1_000
+LOAD_CACHE_KIBIBYTES = 384 * 1024
 VALUE_DECODERS: dict[type, Callable[[str], object]] = {datetime: datetime.fromisoformat, UUID: UUID}
 
 
@@ -28,6 +29,9 @@ def dump_tables(connection: Connection, table_names: list[str], archive: ZipFile
 
 
 def load_tables(connection: Connection, table_names: list[str], archive: ZipFile) -> None:
+    if connection.dialect.name == "sqlite":
+        # Random keys touch every index page, and the default cache would rewrite one for each row.
+        connection.exec_driver_sql(f"PRAGMA cache_size=-{LOAD_CACHE_KIBIBYTES}")
     for table in _reflect_tables(connection, table_names):
         # Migrations insert initial rows into some tables.
         connection.execute(table.delete())
