@@ -4,4 +4,8 @@ module.exports = {
     ['inline-import', { extensions: ['.sql'] }],
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Leaves the unused Paper components out of a release bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
 };

@@ -9,6 +9,9 @@ const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
+// Metro does not remove unused exports, so one import of these adds the whole package.
+const PACKAGE_INDEX_PATTERN =
+  /node_modules\/(date-fns|react-native-paper\/(src|lib\/module))\/index\./;
 const HERMES_DIRECTORIES = {
   'darwin-arm64': 'osx-bin',
   'darwin-x64': 'osx-bin',
@@ -99,6 +102,14 @@ function checkBundleSources(platform, bundlePath) {
   if (developmentSources.length > 0) {
     throw new Error(
       `The ${platform} release bundle contains development files: ${developmentSources.join(', ')}`,
+    );
+  }
+  const packageIndex = sources.find(source =>
+    PACKAGE_INDEX_PATTERN.test(source),
+  );
+  if (packageIndex) {
+    throw new Error(
+      `The ${platform} release bundle contains ${packageIndex}; import by subpath, as in 'date-fns/format'`,
     );
   }
 }
