@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { LegendList } from '@legendapp/list/react-native';
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
@@ -44,6 +44,7 @@ function QueryList({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef(null);
@@ -78,7 +79,8 @@ function QueryList({
           {footer}
         </View>
       }
-      onEndReached={query.fetchNextPage}
+      // A hidden list can measure its rows as empty, and would load every page.
+      onEndReached={() => navigation.isFocused() && query.fetchNextPage()}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import TitleRow from '../../components/TitleRow';
-import { useLoan } from '../../store/loans';
+import { useIsOnLoan } from '../../store/loans';
 
 /** A TitleRow that knows the user's loans and opens Book Detail. */
 function CatalogRow({ title, status }) {
   const navigation = useNavigation();
-  const loan = useLoan(title.id);
+  const isOnLoan = useIsOnLoan(title.id);
 
   return (
     <TitleRow
       title={title}
       status={status}
-      isOnShelf={loan !== null}
+      isOnShelf={isOnLoan}
       onPress={() => navigation.navigate('Book', { titleId: title.id })}
     />
   );

@@ -7,16 +7,16 @@ import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { useLoan } from '../../store/loans';
+import { useIsOnLoan } from '../../store/loans';
 import { SPACING } from '../../theme';
 import { joinLabel } from '../../utils/format';
 
 function PassageCard({ title, passages }) {
   const navigation = useNavigation();
-  const loan = useLoan(title.id);
+  const isOnLoan = useIsOnLoan(title.id);
 
   function openPassage(passage) {
-    navigation.navigate(loan ? 'Reader' : 'Book', {
+    navigation.navigate(isOnLoan ? 'Reader' : 'Book', {
       titleId: title.id,
       passage,
     });
