@@ -6,6 +6,7 @@ import { useServices } from '../ServicesContext';
 import { SPACING } from '../theme';
 import { CITATION_STYLES, formatCitation } from '../utils/citation';
 import Button from './Button';
+import Caption from './Caption';
 import Card from './Card';
 import Segments from './Segments';
 import Sheet from './Sheet';
@@ -40,9 +41,7 @@ function CitationSheet({ title, pageLabel, sectionLabel, onClose }) {
           {citation}
         </Text>
       </Card>
-      <Text variant="caption" color="onSurfaceVariant">
-        {t('citation.hint')}
-      </Text>
+      <Caption>{t('citation.hint')}</Caption>
       <Button
         icon="share-variant"
         label={t('citation.share')}

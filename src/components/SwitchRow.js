@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../theme';
 import { joinLabel } from '../utils/format';
+import Caption from './Caption';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -46,11 +47,7 @@ function SwitchRow({ label, description, value, isDisabled, onChange }) {
       style={styles.row}>
       <View style={styles.texts}>
         <Text>{label}</Text>
-        {Boolean(description) && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {description}
-          </Text>
-        )}
+        {Boolean(description) && <Caption>{description}</Caption>}
       </View>
       <SwitchIndicator isOn={value} isDimmed={isDisabled || isBusy} />
     </Touchable>

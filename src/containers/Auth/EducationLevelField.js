@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import Caption from '../../components/Caption';
 import { EDUCATION_LEVELS } from '../../constants';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
-import Text from '../../components/Text';
 
 function EducationLevelField({ control }) {
   const { t } = useTranslation();
@@ -13,9 +13,7 @@ function EducationLevelField({ control }) {
 
   return (
     <View>
-      <Text variant="caption" color="onSurfaceVariant">
-        {t('educationLevel')}
-      </Text>
+      <Caption>{t('educationLevel')}</Caption>
       <ChipRow label={t('educationLevel')} isWrapped>
         {[...EDUCATION_LEVELS, 'none'].map(level => (
           <Chip

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionHint from '../../components/ActionHint';
 import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
+import EqualWidthRow from '../../components/EqualWidthRow';
 import OnlineButton from '../../components/OnlineButton';
 import { useIsOffline } from '../../store/connection';
 import { useSession } from '../../store/session';
@@ -20,7 +20,7 @@ function LoanActions({ loan, passage }) {
   return (
     <>
       {isOffline && <ActionHint>{t('offline.return')}</ActionHint>}
-      <ButtonRow>
+      <EqualWidthRow>
         <Button
           mode="outlined"
           label={t('return')}
@@ -31,7 +31,7 @@ function LoanActions({ loan, passage }) {
           label={t('read')}
           onPress={() => openReader(loan.title, passage)}
         />
-      </ButtonRow>
+      </EqualWidthRow>
     </>
   );
 }

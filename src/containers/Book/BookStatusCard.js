@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import Caption from '../../components/Caption';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
@@ -78,9 +79,7 @@ function BookStatusCard({ title }) {
     <Card accessible style={styles.card}>
       <Row leading={<IconTile {...tileProps} />}>
         <Text variant="label">{label}</Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {detail}
-        </Text>
+        <Caption>{detail}</Caption>
       </Row>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import Caption from '../../components/Caption';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
@@ -39,9 +40,7 @@ function NotificationRow({ notification, onPress }) {
           {unreadLabel && <Icon name="circle" size={12} color="error" />}
         </View>
         <Text variant="bodySmall">{body}</Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {date}
-        </Text>
+        <Caption>{date}</Caption>
       </Row>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionHint from '../../../components/ActionHint';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 import { useFormSubmit } from '../../../components/useFormSubmit';
@@ -46,7 +46,7 @@ function EditorFooter({ form, isUploading = false, onSave, onPublish }) {
         isOffline={isOffline}
         isUploading={isUploading}
       />
-      <ButtonRow>
+      <EqualWidthRow>
         <Button
           mode={onPublish ? 'outlined' : 'filled'}
           label={onPublish ? t('editor.saveDraft') : t('common:save')}
@@ -62,7 +62,7 @@ function EditorFooter({ form, isUploading = false, onSave, onPublish }) {
             onPress={publishing.submitForm}
           />
         )}
-      </ButtonRow>
+      </EqualWidthRow>
     </>
   );
 }

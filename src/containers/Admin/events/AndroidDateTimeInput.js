@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import ButtonRow from '../../../components/ButtonRow';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import { useToast } from '../../../components/useToast';
 import { useServices } from '../../../ServicesContext';
 import { formatMediumDate, formatTime } from '../../../utils/format';
@@ -34,7 +34,7 @@ function AndroidDateTimeInput({ labels, value, onChange }) {
 
   return (
     <>
-      <ButtonRow>
+      <EqualWidthRow>
         <SelectField
           icon="calendar-outline"
           label={labels.date}
@@ -47,7 +47,7 @@ function AndroidDateTimeInput({ labels, value, onChange }) {
           valueLabel={formatTime(value)}
           onPress={() => setOpenMode('time')}
         />
-      </ButtonRow>
+      </EqualWidthRow>
       {openMode && (
         <DateTimePicker
           is24Hour

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import Caption from '../../../components/Caption';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import EventImage from '../../../components/EventImage';
 import SectionHeader from '../../../components/SectionHeader';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -40,7 +40,7 @@ function EventImageField({ form, editor, upload }) {
       </Caption>
       <UploadStatus upload={upload} isDisabled={isOffline} />
       {!upload.isUploading && (
-        <ButtonRow>
+        <EqualWidthRow>
           <Button
             isCompact
             mode="tonal"
@@ -58,7 +58,7 @@ function EventImageField({ form, editor, upload }) {
               onConfirm={editor.removeImage}
             />
           )}
-        </ButtonRow>
+        </EqualWidthRow>
       )}
     </>
   );

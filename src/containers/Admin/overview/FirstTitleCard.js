@@ -1,37 +1,20 @@
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Text from '../../../components/Text';
-import { SPACING } from '../../../theme';
+import PromptCard from '../../../components/PromptCard';
 
 function FirstTitleCard() {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
 
   return (
-    <Card color="heroContainer" style={styles.card}>
-      <Text role="heading" variant="heading" color="onHeroContainer">
-        {t('overview.firstTitle.title')}
-      </Text>
-      <Text variant="bodySmall" color="onHeroContainer">
-        {t('titles.empty.message')}
-      </Text>
-      <Button
-        mode="accent"
-        label={t('overview.firstTitle.action')}
-        onPress={() => navigation.navigate('AdminTitle')}
-        style={styles.action}
-      />
-    </Card>
+    <PromptCard
+      title={t('overview.firstTitle.title')}
+      message={t('titles.empty.message')}
+      actionLabel={t('overview.firstTitle.action')}
+      onAction={() => navigation.navigate('AdminTitle')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.lg },
-  action: { marginTop: SPACING.md },
-});
 
 export default FirstTitleCard;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionHint from '../../../components/ActionHint';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import Notice from '../../../components/Notice';
 import { useConfirm } from '../../../components/useConfirm';
 import { useToast } from '../../../components/useToast';
@@ -64,7 +64,7 @@ function DecisionButtons({ redemption }) {
   }
   return (
     <>
-      <ButtonRow>
+      <EqualWidthRow>
         {['rejected', 'fulfilled'].map(state => (
           <DecisionButton
             key={state}
@@ -73,7 +73,7 @@ function DecisionButtons({ redemption }) {
             isDisabled={isOffline}
           />
         ))}
-      </ButtonRow>
+      </EqualWidthRow>
       {isOffline && <ActionHint>{t('offline')}</ActionHint>}
     </>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ButtonRow from '../../../components/ButtonRow';
 import Caption from '../../../components/Caption';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import FormScreen from '../../../components/FormScreen';
 import TextField from '../../../components/TextField';
 import { BORROW_POINTS, FINISH_POINTS } from '../../../constants';
@@ -68,7 +68,7 @@ function RewardForm({ heading, editor }) {
         rules={getTextRules(t, REWARD_LIMITS.description)}
         multiline
       />
-      <ButtonRow>
+      <EqualWidthRow>
         <TextField
           control={control}
           name="cost"
@@ -85,7 +85,7 @@ function RewardForm({ heading, editor }) {
           inputMode="numeric"
           enterKeyHint="done"
         />
-      </ButtonRow>
+      </EqualWidthRow>
       <Caption>
         {t('reward.costHint', {
           borrowPoints: BORROW_POINTS,

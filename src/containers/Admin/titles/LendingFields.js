@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ButtonRow from '../../../components/ButtonRow';
+import EqualWidthRow from '../../../components/EqualWidthRow';
 import TextField from '../../../components/TextField';
 import { getNextFieldProps } from '../../../utils/focusChain';
 import { TITLE_LIMITS } from '../editor/fieldLimits';
@@ -15,7 +15,7 @@ function LendingFields({ form }) {
 
   return (
     <>
-      <ButtonRow>
+      <EqualWidthRow>
         {!isUnlimited && (
           <TextField
             control={control}
@@ -34,7 +34,7 @@ function LendingFields({ form }) {
           inputMode="numeric"
           enterKeyHint="done"
         />
-      </ButtonRow>
+      </EqualWidthRow>
       <SwitchField
         control={control}
         name="unlimitedCopies"

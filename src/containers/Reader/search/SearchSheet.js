@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import Caption from '../../../components/Caption';
 import MarkedText from '../../../components/MarkedText';
 import ProgressBar from '../../../components/ProgressBar';
 import SearchField from '../../../components/SearchField';
 import Sheet from '../../../components/Sheet';
-import Text from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { SPACING } from '../../../theme';
 import ExcerptRow from '../ExcerptRow';
@@ -63,11 +63,7 @@ function SearchSheet({ search, onJump, onClose }) {
           onChange={search.setQuery}
           isInSheet
         />
-        {summary && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {summary}
-          </Text>
-        )}
+        {summary && <Caption>{summary}</Caption>}
         {search.isSearching && <ProgressBar value={search.progress} />}
       </View>
       <SheetList

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
+import Caption from '../../../components/Caption';
 import Notice from '../../../components/Notice';
 import Segments from '../../../components/Segments';
-import Text from '../../../components/Text';
 import FontPicker from './FontPicker';
 import ModeSegments from './ModeSegments';
 import PageThemePicker from './PageThemePicker';
@@ -55,9 +55,7 @@ function TextSettings({ settings, isFixedLayout, onChange }) {
         onChange={fontFamily => onChange({ fontFamily })}
       />
       {pageThemePicker}
-      <Text variant="caption" color="onSurfaceVariant">
-        {t('settings.lineSpacing')}
-      </Text>
+      <Caption>{t('settings.lineSpacing')}</Caption>
       <Segments
         role="radio"
         label={t('settings.lineSpacing')}

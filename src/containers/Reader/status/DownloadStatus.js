@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import BookCover from '../../../components/BookCover';
 import Button from '../../../components/Button';
+import Caption from '../../../components/Caption';
 import EmptyState from '../../../components/EmptyState';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
@@ -40,12 +41,12 @@ function DownloadProgress({ title, download }) {
         <ProgressBar value={download.progress} label={t('download.label')} />
         <View style={styles.figures}>
           <Text variant="labelSmall">{t(`download.${status}.title`)}</Text>
-          <Text variant="caption" color="onSurfaceVariant">
+          <Caption>
             {t('download.progress', {
               percent: formatPercent(download.progress),
               size: formatMegabytes(title.fileSizeBytes),
             })}
-          </Text>
+          </Caption>
         </View>
       </View>
       <Text color="onSurfaceVariant" isCentered>

@@ -5,7 +5,7 @@ import { SPACING } from '../theme';
 import { useLargeText } from './useLargeText';
 
 /** Gives its children equal widths, or stacks them when text is large. */
-function ButtonRow({ children }) {
+function EqualWidthRow({ children }) {
   const isLargeText = useLargeText();
 
   return (
@@ -25,4 +25,4 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
 });
 
-export default ButtonRow;
+export default EqualWidthRow;
