@@ -123,7 +123,6 @@ export function createFakeFiles({ storage, state }) {
   }
 
   const service = {
-    createDirectory: createOperation(createDirectory),
     createFile: createOperation(createFile),
     readRange: createOperation(readRange),
     writeRange: createOperation(writeRange),

@@ -25,13 +25,10 @@ function resolvePath(path) {
   return [rootPaths[rootName], 'storage', ...segments].join('/');
 }
 
-async function createDirectory(path) {
-  await mkdir(resolvePath(path), { NSURLIsExcludedFromBackupKey: true });
-}
-
 async function createFile(path) {
   // The backup exclusion of the parent directory covers the file.
-  await createDirectory(path.slice(0, path.lastIndexOf('/')));
+  const parentPath = path.slice(0, path.lastIndexOf('/'));
+  await mkdir(resolvePath(parentPath), { NSURLIsExcludedFromBackupKey: true });
   await writeFile(resolvePath(path), '', {
     // cache/ holds plaintext. Writes to documents/ must succeed while the phone is locked.
     NSFileProtectionKey: path.startsWith('cache/')
@@ -72,7 +69,6 @@ function getUri(path) {
 }
 
 export const files = {
-  createDirectory,
   createFile,
   readRange,
   writeRange,

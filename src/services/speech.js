@@ -14,7 +14,7 @@ export function createSpeech(platform) {
     const outcome = new Promise((resolve, reject) => {
       // An event can arrive before Speech.speak has resolved the utterance id.
       const filterByUtterance = handler => event =>
-        utteranceId.then(id => id === event.id && handler(id), reject);
+        utteranceIdPromise.then(id => id === event.id && handler(id), reject);
 
       resolveUtterance = resolve;
       subscriptions = [
@@ -26,12 +26,12 @@ export function createSpeech(platform) {
           ),
         ),
       ];
-      const utteranceId = Speech.speak(text, {
+      const utteranceIdPromise = Speech.speak(text, {
         language: language ?? undefined,
         rate: platform === 'ios' ? convertToIosRate(rate) : rate,
         silentMode: 'ignore',
       });
-      utteranceId.catch(reject);
+      utteranceIdPromise.catch(reject);
     });
     return outcome.finally(() =>
       subscriptions.forEach(subscription => subscription.remove()),

@@ -16,20 +16,9 @@ export function useDownload(titleId) {
 
 /** The actions do not wait for the transfer; `useDownload` reports its outcome. */
 export function useDownloadActions() {
-  const {
-    startDownload,
-    pauseDownload,
-    restartDownload,
-    removeDownload,
-    removeAllDownloads,
-  } = useAccount().downloads;
-  return {
-    startDownload,
-    pauseDownload,
-    restartDownload,
-    removeDownload,
-    removeAllDownloads,
-  };
+  const { startDownload, pauseDownload, restartDownload, removeAllDownloads } =
+    useAccount().downloads;
+  return { startDownload, pauseDownload, restartDownload, removeAllDownloads };
 }
 
 export function useStorageUsed() {

@@ -67,7 +67,10 @@ export function useRemotePosition(titleId) {
     return () => clearInterval(timer);
   }, [services, sync, tasks]);
 
-  return { position, dismiss: () => sync.remoteChanges.clearPosition(titleId) };
+  return {
+    position,
+    dismissPosition: () => sync.remoteChanges.clearPosition(titleId),
+  };
 }
 
 /** Calls `handler(settings)` with newer text settings from another device. */

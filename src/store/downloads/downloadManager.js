@@ -104,19 +104,18 @@ export function createDownloadManager(context) {
     await Promise.all([...transfers.keys()].map(stopTransfer));
   }
 
-  function serialize(command) {
+  function serializeCommand(command) {
     return (...parameters) => mutex.runExclusive(() => command(...parameters));
   }
 
   return {
     transferStatesAtom,
-    startDownload: serialize(startDownload),
-    pauseDownload: serialize(pauseDownload),
-    restartDownload: serialize(restartDownload),
-    removeDownload: serialize(removeDownload),
-    removeAllDownloads: serialize(removeAllDownloads),
-    removeEndedDownloads: serialize(removeEndedDownloads),
-    resumeDownloads: serialize(resumeDownloads),
-    close: serialize(close),
+    startDownload: serializeCommand(startDownload),
+    pauseDownload: serializeCommand(pauseDownload),
+    restartDownload: serializeCommand(restartDownload),
+    removeAllDownloads: serializeCommand(removeAllDownloads),
+    removeEndedDownloads: serializeCommand(removeEndedDownloads),
+    resumeDownloads: serializeCommand(resumeDownloads),
+    close: serializeCommand(close),
   };
 }

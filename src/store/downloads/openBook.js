@@ -14,7 +14,6 @@ async function decryptToFile(
     device,
     async () => size - ((await files.getSize(path)) ?? 0),
     async () => {
-      await files.createDirectory(path.slice(0, path.lastIndexOf('/')));
       await files.createFile(path);
       for (let index = 0; index < bookFile.recordCount; index += 1) {
         throwIfAborted(signal);

@@ -90,7 +90,6 @@ async function transferVersion(context, title, { allowCellular, signal }) {
     services.device,
     () => getRequiredBytes(context, download),
     async () => {
-      await services.files.createDirectory(download.localPath);
       // The text has no ETag; fetching it first lets the ranges confirm its version.
       if (
         title.format === 'pdf' &&

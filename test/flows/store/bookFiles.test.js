@@ -2,11 +2,11 @@ import { milliseconds } from 'date-fns/milliseconds';
 
 import { isOfflineAtom } from '../../../src/store/atoms';
 import { listVisibleRows } from '../../../src/store/database/syncedRows';
-import { createAnnotationActions } from '../../../src/store/sync/localWrites';
 import { createLibrary } from '../../support/createLibrary';
 import { buildSamplePdf } from '../../support/sampleBooks';
 import { getChecksum, isTextStored } from '../../support/store/deviceStorage';
 import { launchStore } from '../../support/store/launchStore';
+import { ANNOTATION, getReaderActions } from '../../support/store/readingData';
 import {
   buildJsonResponse,
   CAPTIVE_PORTAL_RESPONSE,
@@ -157,15 +157,8 @@ describe('the end of a loan', () => {
     app.account.clock.publishTime();
     await app.waitUntilIdle();
 
-    const annotation = {
-      locatorRange: '1',
-      quote: PAGE_TEXT,
-      note: 'Since when?',
-      colour: 'yellow',
-    };
-    await createAnnotationActions(app.account, title.id).addAnnotation(
-      annotation,
-    );
+    const annotation = { ...ANNOTATION, note: 'Since when?' };
+    await getReaderActions(app, title).addAnnotation(annotation);
 
     expect(
       await listVisibleRows(app.account.database, 'annotations'),

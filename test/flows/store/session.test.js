@@ -221,23 +221,28 @@ it('discards the secrets that survive a reinstall', async () => {
   expect(isTextStored(app.device, reader.id)).toBe(false);
 });
 
-it('fails to start while the keychain is locked and starts on retry', async () => {
-  app.terminate();
-  app.device.restartProcess();
-  app.device.setState({ isKeychainLocked: true });
-  const { store, start, stop } = createAppStore({
-    services: app.device.services,
-    t: key => key,
+describe('a launch while the keychain is locked', () => {
+  let appStore;
+
+  beforeEach(async () => {
+    app.terminate();
+    app.device.restartProcess();
+    app.device.setState({ isKeychainLocked: true });
+    appStore = createAppStore({ services: app.device.services, t: key => key });
+    await appStore.start();
   });
 
-  await start();
-  const firstStatus = store.get(sessionAtom).status;
-  app.device.setState({ isKeychainLocked: false });
-  await start();
-  await stop();
+  afterEach(() => appStore.stop());
 
-  expect([firstStatus, store.get(sessionAtom).status]).toEqual([
-    'failed',
-    'signedIn',
-  ]);
+  it('fails', () => {
+    expect(appStore.store.get(sessionAtom).status).toBe('failed');
+  });
+
+  it('succeeds on retry once the keychain is unlocked', async () => {
+    app.device.setState({ isKeychainLocked: false });
+
+    await appStore.start();
+
+    expect(appStore.store.get(sessionAtom).status).toBe('signedIn');
+  });
 });

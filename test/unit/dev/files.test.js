@@ -6,7 +6,6 @@ const PATH = 'documents/books/book.bin';
 
 async function createDeviceWithFile(initialState) {
   const device = createTestDevice(initialState);
-  await device.services.files.createDirectory('documents/books');
   await device.services.files.createFile(PATH);
   return device;
 }

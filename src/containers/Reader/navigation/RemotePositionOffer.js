@@ -18,7 +18,7 @@ function RemotePositionOffer() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { title, channel, publication } = useReader();
-  const { position, dismiss } = useRemotePosition(title.id);
+  const { position, dismissPosition } = useRemotePosition(title.id);
   const message =
     publication &&
     position &&
@@ -32,7 +32,7 @@ function RemotePositionOffer() {
 
   function acceptPosition() {
     channel.sendCommand('goTo', { target: position });
-    dismiss();
+    dismissPosition();
   }
 
   return (
@@ -49,7 +49,7 @@ function RemotePositionOffer() {
         <Button
           mode="text"
           label={t('remotePosition.dismiss')}
-          onPress={dismiss}
+          onPress={dismissPosition}
         />
         <Button
           isCompact
