@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openBookDetail, pressButton } from '../support/appActions';
-import { createLibraryWithTitle } from '../support/lendingScenarios';
+import { createLibraryWithLoan } from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
 
 describe('Android Back', () => {
@@ -11,8 +11,7 @@ describe('Android Back', () => {
   ])(
     'closes %s and stays on the screen',
     async (_, openerName, overlayButtonName) => {
-      const { library, title, account } = await createLibraryWithTitle();
-      await account.borrowTitle(title);
+      const { library, title, account } = await createLibraryWithLoan();
       const device = await renderApp({ library, account });
       await openBookDetail(title);
       await pressButton(openerName);

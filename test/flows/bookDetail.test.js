@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   openBookDetail,
+  openProfileItem,
   pressButton,
   pressControl,
 } from '../support/appActions';
@@ -11,6 +12,7 @@ import {
 } from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
 import { buildSamplePdf } from '../support/sampleBooks';
+import { buildJsonResponse, interceptUrl } from '../support/store/responses';
 
 async function renderBookDetail({ library, title, account }, deviceState) {
   const device = await renderApp({ library, account, ...deviceState });
@@ -78,14 +80,28 @@ describe('Book Detail', () => {
     );
   });
 
-  it('saves the book for later', async () => {
-    const scenario = await createLibraryWithTitle();
-    await renderBookDetail(scenario);
+  it('adds the book to Saved for later', async () => {
+    await renderBookDetail(await createLibraryWithTitle());
 
     await pressButton('Save for later');
 
     await screen.findByRole('button', { name: 'Remove from Saved for later' });
-    expect(await scenario.account.listItems('/saved-titles')).toHaveLength(1);
+    await pressButton('Back');
+    await openProfileItem(/^Saved for later/);
+    expect(
+      await screen.findByRole('button', { name: /^On Liberty.*available/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('removes the book from Saved for later', async () => {
+    const scenario = await createLibraryWithTitle();
+    await scenario.account.client.put(`/saved-titles/${scenario.title.id}`);
+    await renderBookDetail(scenario);
+
+    await pressButton('Remove from Saved for later');
+
+    await screen.findByRole('button', { name: 'Save for later' });
+    expect(await scenario.account.listItems('/saved-titles')).toEqual([]);
   });
 
   it('opens another book of the category', async () => {
@@ -157,6 +173,20 @@ describe('Book Detail with every copy out', () => {
     await waitFor(() =>
       expect(device.getState().notificationPermission).toBe('granted'),
     );
+  });
+
+  it('leads from the hold limit to Queue on My Shelf', async () => {
+    const device = await renderBookDetail(await createLibraryWithLentTitle());
+    interceptUrl(device, '/holds', ({ method }, sendRequest) =>
+      method === 'post'
+        ? buildJsonResponse(409, { code: 'hold_limit' })
+        : sendRequest(),
+    );
+
+    await pressButton('Join queue');
+    await pressButton('See my queues');
+
+    expect(await screen.findByRole('tab', { name: 'Queue' })).toBeSelected();
   });
 
   it('leaves the queue after confirmation', async () => {

@@ -15,6 +15,7 @@ async function openBrowse() {
   const pdfTitle = await library.createTitle({
     title: 'Voting Law',
     format: 'pdf',
+    language: 'es',
     levels: ['higher'],
   });
   await library.createCategory({ name: 'Civil rights' });
@@ -87,6 +88,7 @@ describe('a category', () => {
 
   it.each([
     [/^Format/, 'PDF', ['Voting Law']],
+    [/^Language/, 'Spanish', ['Voting Law']],
     [/^Sort/, 'Title A–Z', ['Ballot Basics', 'Voting Law']],
   ])(
     'applies the %s option %s',

@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openProfileItem, pressButton, selectTab } from '../support/appActions';
-import { createLibraryWithTitle } from '../support/lendingScenarios';
+import { createLibraryWithLoan } from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
 
 /** A new phone, for a reader who annotated a book and then returned it. */
 async function renderWithEndedLoan(deviceState) {
-  const { library, title, account } = await createLibraryWithTitle();
-  const loan = await account.borrowTitle(title);
+  const { library, title, account, loan } = await createLibraryWithLoan();
   const annotation = {
     id: randomUUID(),
     titleId: title.id,

@@ -8,8 +8,12 @@ import {
   pressButton,
   selectTab,
 } from '../support/appActions';
-import { createLibraryWithTitle } from '../support/lendingScenarios';
+import {
+  createLibraryWithLoan,
+  createLibraryWithTitle,
+} from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
+import { CAPTIVE_PORTAL_RESPONSE } from '../support/store/responses';
 
 const BANNER_TEXT = /^Offline\./;
 
@@ -57,8 +61,7 @@ describe('without a network', () => {
   });
 
   it('disables Return on Book Detail and says why', async () => {
-    const { library, title, account } = await createLibraryWithTitle();
-    await account.borrowTitle(title);
+    const { library, title, account } = await createLibraryWithLoan();
     const device = await renderApp({ library, account });
     await openBookDetail(title);
     await screen.findByRole('button', { name: 'Return' });
@@ -118,14 +121,7 @@ describe('on a network that does not reach the server', () => {
 
   it.each([
     ['a 503', { status: 503, data: '' }],
-    [
-      'a captive portal',
-      {
-        status: 200,
-        data: '<html>Sign in</html>',
-        headers: { 'content-type': 'text/html' },
-      },
-    ],
+    ['a captive portal', CAPTIVE_PORTAL_RESPONSE],
   ])(
     'keeps the shelf behind %s and shows the Offline banner',
     async (_, response) => {

@@ -7,7 +7,10 @@ import {
   pressButton,
   selectTab,
 } from '../support/appActions';
-import { createLibraryWithTitle } from '../support/lendingScenarios';
+import {
+  createLibraryWithLoan,
+  createLibraryWithTitle,
+} from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
 import { renderRewards } from '../support/renderRewards';
 
@@ -66,8 +69,7 @@ describe('points', () => {
   });
 
   it('lists an award under Points history', async () => {
-    const { library, title, account } = await createLibraryWithTitle();
-    await account.borrowTitle(title);
+    const { library, account } = await createLibraryWithLoan();
     await renderApp({ library, account });
 
     await openProfileItem('Points history');

@@ -7,13 +7,16 @@ import {
   openShelf,
   pressButton,
   pressControl,
+  selectTab,
 } from '../support/appActions';
-import { createLibraryWithTitle } from '../support/lendingScenarios';
+import {
+  createLibraryWithLoan,
+  createLibraryWithTitle,
+} from '../support/lendingScenarios';
 import { renderApp } from '../support/renderApp';
 
 async function renderSettings(deviceState) {
-  const { library, title, account } = await createLibraryWithTitle();
-  await account.borrowTitle(title);
+  const { library, account } = await createLibraryWithLoan({ format: 'pdf' });
   await renderApp({ library, account, ...deviceState });
   await openProfileItem('Settings');
   return account;
@@ -64,6 +67,21 @@ describe('Settings', () => {
       expect(screen.getByText('Account')).toHaveStyle(
         getTextStyle({ isHighContrast: true }),
       ),
+    );
+  });
+
+  it('opens a book in the default reading mode', async () => {
+    await renderSettings();
+
+    await pressButton(/^Default reading mode/);
+    await pressControl('radio', 'Scroll');
+    await pressButton('Back');
+    await selectTab('Home');
+    await pressButton(/^Start reading/);
+
+    expect(await screen.findByTestId('pdf-view')).toHaveProp(
+      'enablePaging',
+      false,
     );
   });
 

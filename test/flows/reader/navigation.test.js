@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -51,6 +51,19 @@ it('jumps once, to where a drag of the slider ends', async () => {
 
   await expectLastCommand(page, 'goTo', { target: { progress: 0.5 } });
   expect(page.listCommands('goTo')).toHaveLength(1);
+});
+
+it('celebrates the finish award without leaving the page', async () => {
+  const { device, page } = await renderReader();
+
+  page.sendPosition('turn', { ...POSITION, progress: 0.95 });
+
+  await waitFor(() =>
+    expect(device.getState().announcements).toContainEqual(
+      expect.stringContaining('+20 points'),
+    ),
+  );
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
 });
 
 it('cites the current page', async () => {
