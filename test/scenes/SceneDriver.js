@@ -23,6 +23,11 @@ async function waitForStableDom() {
     stableFrameCount += 1;
   }
   observer.disconnect();
+  // Paper's browser build fades background colors with CSS transitions.
+  document
+    .getAnimations()
+    .filter(animation => animation instanceof CSSTransition)
+    .forEach(transition => transition.finish());
 }
 
 /** Runs in the browser, where the system Back button closes only overlays. */
