@@ -31,3 +31,9 @@ export function useLoanActions() {
   const account = useAccount();
   return useMemo(() => createLoanActions(account), [account]);
 }
+
+/** For list rows: unlike `useLoan`, it sends no request when it mounts. */
+export function useIsOnLoan(titleId) {
+  const loans = useAtomValue(useAccount().loans.activeAtom);
+  return loans.some(loan => loan.titleId === titleId);
+}

@@ -4,7 +4,11 @@ import { pressButton, selectTab } from '../support/appActions';
 import { createLibrary } from '../support/createLibrary';
 import { WINDOW_SIZE } from '../support/jest/addLayout';
 import { renderApp } from '../support/renderApp';
-import { buildJsonResponse, interceptUrl } from '../support/store/responses';
+import {
+  buildJsonResponse,
+  interceptUrl,
+  recordRequests,
+} from '../support/store/responses';
 
 const TITLE_COUNT = 10_000;
 const MAX_MOUNTED_ROW_COUNT = 50;
@@ -37,6 +41,20 @@ async function openLongCategory() {
 
   await selectTab('Browse');
   await pressButton(/^Democracy basics/);
+  await findMountedRows();
+  return device;
+}
+
+async function scrollToMiddle() {
+  const [firstRow] = await findMountedRows();
+  fireEvent.scroll(firstRow, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: CONTENT_SIZE.height / 2 },
+      contentSize: CONTENT_SIZE,
+      layoutMeasurement: WINDOW_SIZE,
+    },
+  });
+  await screen.findAllByLabelText(/^Volume \d{4},/);
 }
 
 it('mounts a bounded number of rows at the start of 10,000 titles', async () => {
@@ -47,16 +65,16 @@ it('mounts a bounded number of rows at the start of 10,000 titles', async () => 
 
 it('keeps the number of rows bounded after a scroll past thousands of titles', async () => {
   await openLongCategory();
-  const [firstRow] = await findMountedRows();
 
-  fireEvent.scroll(firstRow, {
-    nativeEvent: {
-      contentOffset: { x: 0, y: CONTENT_SIZE.height / 2 },
-      contentSize: CONTENT_SIZE,
-      layoutMeasurement: WINDOW_SIZE,
-    },
-  });
-  await screen.findAllByLabelText(/^Volume \d{4},/);
+  await scrollToMiddle();
 
   expect((await findMountedRows()).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+it('does not fetch the loans for rows that scroll into view', async () => {
+  const requests = recordRequests(await openLongCategory());
+
+  await scrollToMiddle();
+
+  expect(requests.map(({ url }) => url)).not.toContain('/loans');
 });
