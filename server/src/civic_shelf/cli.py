@@ -1,5 +1,7 @@
 """The civic-shelf command."""
 
+import gc
+import sys
 from typing import Annotated
 
 import typer
@@ -23,6 +25,8 @@ from civic_shelf.search.commands import rebuild_search_index
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+GC_ALLOCATION_THRESHOLD = 10_000
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 app = typer.Typer(
     help="The Civic Shelf server. Settings come from CIVIC_SHELF_* environment variables.",
@@ -75,4 +79,10 @@ def serve_api(
 
 
 def create_worker_app() -> FastAPI:
-    return create_app(load_settings())
+    worker_app = create_app(load_settings())
+    # A full collection pauses every request. These make it shorter and far less frequent.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # The writer retakes the GIL after each SQLite call, and holds the write lock while it waits.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
+    return worker_app

@@ -2,10 +2,10 @@
 
 import errno
 import sqlite3
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from contextlib import AbstractContextManager
 from threading import Lock
-from typing import Any
+from typing import Any, TypeVar
 
 from anyio import to_thread
 from sqlalchemy import URL, Connection, Engine, Executable, Row, create_engine, event, make_url
@@ -22,6 +22,7 @@ LOCK_TIMEOUT_SECONDS = 30
 POSTGRESQL_DISK_FULL = "53100"
 
 AnyRow = Row[*tuple[Any, ...]]
+ResultT = TypeVar("ResultT")
 
 
 class Database:
@@ -62,6 +63,12 @@ class Database:
                 return self._get_inline_connection().execute(statement, parameters).all()
         return await to_thread.run_sync(self._execute_lookup, statement, parameters)
 
+    async def run_read(self, read: Callable[[Session], ResultT]) -> ResultT:
+        """Call `read` with a `begin_read` session. As in `fetch_rows`, it must not scan."""
+        if self.is_sqlite:
+            return self._call_with_read_session(read)
+        return await to_thread.run_sync(self._call_with_read_session, read)
+
     def close(self) -> None:
         if self._inline_connection is not None:
             self._inline_connection.close()
@@ -74,6 +81,10 @@ class Database:
         if self._inline_connection is None:
             self._inline_connection = self._lookup_engine.connect()
         return self._inline_connection
+
+    def _call_with_read_session(self, read: Callable[[Session], ResultT]) -> ResultT:
+        with self.begin_read() as session:
+            return read(session)
 
     def _execute_lookup(
         self, statement: Executable, parameters: Mapping[str, Any]

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.orm import Session
 
 from civic_shelf.auth.dependencies import CurrentUser
 from civic_shelf.circulation import errors, queries, schemas, service
@@ -16,7 +17,7 @@ hold_router = APIRouter(prefix="/holds", tags=["holds"])
 
 
 @loan_router.get("")
-def list_loans(
+async def list_loans(
     user: CurrentUser,
     page: Pagination,
     context: Context,
@@ -24,10 +25,13 @@ def list_loans(
 ) -> schemas.LoanPage:
     """List the user's loans, newest first. `ended` means returned or expired."""
     now = context.get_now()
-    with context.database.begin_read() as session:
+
+    def read_page(session: Session) -> schemas.LoanPage:
         loans, next_cursor = queries.fetch_loan_page(session, user.id, state, page, now)
         items = build_loan_responses(session, loans, now)
-    return schemas.LoanPage(items=items, next_cursor=next_cursor)
+        return schemas.LoanPage(items=items, next_cursor=next_cursor)
+
+    return await context.database.run_read(read_page)
 
 
 @loan_router.post(

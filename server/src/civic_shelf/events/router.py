@@ -20,10 +20,11 @@ admin_router = APIRouter(prefix="/admin/events", tags=["events"])
 
 
 @router.get("")
-def list_events(context: Context, page: Pagination) -> EventPage:
+async def list_events(context: Context, page: Pagination) -> EventPage:
     """Published events that have not ended, soonest first."""
-    with context.database.begin_read() as session:
-        return _build_page(*service.list_upcoming_events(session, page, context.get_now()))
+    return await context.database.run_read(
+        lambda session: _build_page(*service.list_upcoming_events(session, page, context.get_now()))
+    )
 
 
 @router.get("/{event_id}", responses=describe_errors(NotFoundError))

@@ -15,13 +15,14 @@ stream_router = APIRouter(prefix="/notifications")
 
 
 @router.get("")
-def list_notifications(
+async def list_notifications(
     user: CurrentUser, page: Pagination, context: Context
 ) -> schemas.NotificationPage:
     """List the inbox, newest first. The push toggles do not filter it."""
-    with context.database.begin_read() as session:
-        rows, next_cursor = service.list_notifications(session, user.id, page)
-    return schemas.NotificationPage(items=rows, next_cursor=next_cursor)
+    rows, next_cursor = await context.database.run_read(
+        lambda session: service.list_notifications(session, user.id, page)
+    )
+    return schemas.NotificationPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
 
 
 @router.post("/read", status_code=204)

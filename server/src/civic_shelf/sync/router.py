@@ -1,13 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
+from anyio import to_thread
 from fastapi import APIRouter
 
 from civic_shelf import models
 from civic_shelf.auth.dependencies import CurrentUser
-from civic_shelf.context import Context
+from civic_shelf.context import AppContext, Context
 from civic_shelf.locks import lock_user
-from civic_shelf.sync.pull import PullResult, get_database_id, pull_rows
+from civic_shelf.sync.pull import PullResult, pull_rows
 from civic_shelf.sync.push import PushResult, push_rows
 from civic_shelf.sync.schemas import Annotation, Bookmark, ReadingState, SyncRequest, SyncResponse
 
@@ -15,21 +16,29 @@ router = APIRouter(tags=["sync"])
 
 
 @router.post("/sync")
-def sync_reading_data(body: SyncRequest, context: Context, user: CurrentUser) -> SyncResponse:
+async def sync_reading_data(body: SyncRequest, context: Context, user: CurrentUser) -> SyncResponse:
     """Store the pushed rows. Return their stored versions and the rows newer than `cursor`."""
     pushed = PushResult()
     if body.row_count > 0:
-        with context.database.begin_write() as session:
-            pushed = push_rows(session, lock_user(session, user.id), body, context.get_now())
-
-    with context.database.begin_read() as session:
-        pulled = pull_rows(session, user.id, body.cursor)
-        return _build_response(pushed, pulled, get_database_id(session), context.get_now())
+        pushed = await to_thread.run_sync(_commit_rows, context, user.id, body)
+    pulled = await pull_rows(context.database, user.id, _skip_pushed_revisions(body.cursor, pushed))
+    return _build_response(pushed, pulled, context.get_now())
 
 
-def _build_response(
-    pushed: PushResult, pulled: PullResult, database_id: UUID, now: datetime
-) -> SyncResponse:
+def _commit_rows(context: AppContext, user_id: UUID, body: SyncRequest) -> PushResult:
+    with context.database.begin_write() as session:
+        return push_rows(session, lock_user(session, user_id), body, context.get_now())
+
+
+def _skip_pushed_revisions(cursor: int, pushed: PushResult) -> int:
+    """Advance `cursor` over rows that the response already holds, which is usually all of them."""
+    pushed_revisions = {row.revision for row in pushed.stored_rows}
+    while cursor + 1 in pushed_revisions:
+        cursor += 1
+    return cursor
+
+
+def _build_response(pushed: PushResult, pulled: PullResult, now: datetime) -> SyncResponse:
     # A row can be in both results. The pull ran later, so its version replaces the other.
     rows = pushed.stored_rows + pulled.rows
     states = {row.title_id: row for row in rows if isinstance(row, models.ReadingState)}
@@ -42,7 +51,7 @@ def _build_response(
         cursor=pulled.cursor,
         has_more=pulled.has_more,
         server_time=now,
-        database_id=database_id,
+        database_id=pulled.database_id,
         rejected_rows=pushed.rejected_rows,
         points_awarded=pushed.points_awarded,
     )
