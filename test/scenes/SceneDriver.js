@@ -30,18 +30,37 @@ async function waitForStableDom() {
     .forEach(transition => transition.finish());
 }
 
-/** Runs in the browser, where the system Back button closes only overlays. */
-async function closeOverlaysAndScreens() {
-  function pressBackButton() {
-    const buttons = document.querySelectorAll('[aria-label="Back"]');
-    const button = [...buttons].find(element => element.checkVisibility());
-    button?.click();
-    return Boolean(button);
+/**
+ * Runs in the browser. Closes overlays and screens down to the screen with
+ * `heading`, or to the root, and returns whether it found that screen.
+ */
+async function popToHeading(heading) {
+  function listVisibleElements(selector) {
+    return [...document.querySelectorAll(selector)].filter(element =>
+      element.checkVisibility(),
+    );
   }
 
-  while (window.fakeDevice.controls.pressBack() || pressBackButton()) {
+  // An inactive tab stays laid out, under aria-hidden.
+  function isHeadingShown() {
+    return listVisibleElements('h1:not([aria-hidden="true"] *)').some(
+      element => element.textContent === heading,
+    );
+  }
+
+  // In a browser the system Back button closes only overlays.
+  while (window.fakeDevice.controls.pressBack()) {
     await new Promise(requestIdleCallback);
   }
+  while (!isHeadingShown()) {
+    const [backButton] = listVisibleElements('[aria-label="Back"]');
+    if (!backButton) {
+      return false;
+    }
+    backButton.click();
+    await new Promise(requestIdleCallback);
+  }
+  return true;
 }
 
 function trackPendingRequests(page) {
@@ -126,15 +145,21 @@ export class SceneDriver {
   }
 
   popToRoot() {
-    return this.page.evaluate(closeOverlaysAndScreens);
+    return this.page.evaluate(popToHeading, null);
   }
 
-  openParentRoute(routeName) {
+  async openParentRoute(routeName) {
     const { parent } = ROUTE_STEPS[routeName];
-    return parent ? this.openRoute(parent) : this.popToRoot();
+    const isOpen = await this.page.evaluate(
+      popToHeading,
+      ROUTE_STEPS[parent]?.heading,
+    );
+    if (parent && !isOpen) {
+      await this.openRoute(parent);
+    }
   }
 
-  /** Opens `routeName` from the root, then presses each of `buttonNames`. */
+  /** Opens `routeName` from its parent, then presses each of `buttonNames`. */
   async openRoute(routeName, ...buttonNames) {
     await this.openParentRoute(routeName);
     await ROUTE_STEPS[routeName].open(this);

@@ -6,7 +6,10 @@ function createTabStep(label) {
   return { open: app => app.selectTab(label) };
 }
 
-/** How a user reaches each route from its `parent` route. */
+/**
+ * How a user reaches each route from its `parent` route. A parent with a
+ * `heading` stays open between its children.
+ */
 export const ROUTE_STEPS = {
   Welcome: { open: app => app.waitForText('Read up on your democracy') },
   SignUp: createButtonStep('Welcome', 'Create an account'),
@@ -22,7 +25,7 @@ export const ROUTE_STEPS = {
   EventsTab: createTabStep('Events'),
   EventDetail: { open: app => app.openEvent('A century of the ballot box') },
 
-  ProfileTab: createTabStep('Profile'),
+  ProfileTab: { ...createTabStep('Profile'), heading: 'Profile' },
   EditProfile: createButtonStep('ProfileTab', 'Edit profile'),
   Rewards: createButtonStep('ProfileTab', 'See rewards'),
   PointsHistory: createButtonStep('ProfileTab', 'Points history'),
@@ -34,7 +37,10 @@ export const ROUTE_STEPS = {
   DeleteAccount: createButtonStep('Settings', 'Delete account'),
   Help: createButtonStep('ProfileTab', 'Help and privacy'),
 
-  Admin: createButtonStep('ProfileTab', 'Manage the library'),
+  Admin: {
+    ...createButtonStep('ProfileTab', 'Manage the library'),
+    heading: 'Manage the library',
+  },
   AdminTitles: createButtonStep('Admin', /^Titles/),
   AdminTitle: createButtonStep('AdminTitles', /^How Votes Are Counted/),
   AdminCategories: createButtonStep('Admin', /^Categories/),
