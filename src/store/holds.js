@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useAtomValue } from 'jotai';
 
 import { createHoldActions } from './account/circulation';
 import { useSavedList } from './queries';
@@ -9,7 +10,8 @@ export function useHolds() {
 }
 
 export function useHold(titleId) {
-  return useHolds().items.find(hold => hold.titleId === titleId) ?? null;
+  const holds = useAtomValue(useAccount().holds.activeAtom);
+  return holds.find(hold => hold.titleId === titleId) ?? null;
 }
 
 export function useHoldActions() {

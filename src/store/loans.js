@@ -10,8 +10,10 @@ export function useLoans() {
   return useSavedList(['loans'], useAccount().loans);
 }
 
+/** Sends no request, because every row of a list of titles calls it. */
 export function useLoan(titleId) {
-  return useLoans().items.find(loan => loan.titleId === titleId) ?? null;
+  const loans = useAtomValue(useAccount().loans.activeAtom);
+  return loans.find(loan => loan.titleId === titleId) ?? null;
 }
 
 /** Loans that passed `dueAt` on this device and that the server has not yet reported as ended. */

@@ -126,7 +126,7 @@ export function useResourceRefresh(queryKey, resource) {
   return useQuery({
     queryKey,
     async queryFn() {
-      await resource.refresh();
+      await resource.shareRefresh();
       return null;
     },
   });

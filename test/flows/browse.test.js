@@ -8,6 +8,7 @@ import {
 } from '../support/appActions';
 import { createLibrary } from '../support/createLibrary';
 import { renderApp } from '../support/renderApp';
+import { recordRequests } from '../support/store/responses';
 
 async function openBrowse() {
   const library = await createLibrary();
@@ -102,6 +103,17 @@ describe('a category', () => {
       await waitFor(() => expect(listTitleNames()).toEqual(expectedNames));
     },
   );
+
+  it('requests no loans for its rows', async () => {
+    const { device } = await openBrowse();
+    await screen.findByRole('button', { name: /^Democracy basics/ });
+    const requests = recordRequests(device);
+
+    await pressButton(/^Democracy basics/);
+
+    await waitFor(() => expect(listTitleNames()).toHaveLength(2));
+    expect(requests.map(({ url }) => url)).not.toContain('/loans');
+  });
 
   it('hides lent books under Available now', async () => {
     const { library, pdfTitle } = await openBrowse();

@@ -15,7 +15,10 @@ export async function loadSavedResource(
   fetchValue,
 ) {
   const valueAtom = atom(await readProperty(database, name));
+  const enqueueRefresh = coalesceCalls(refreshValue);
   let updateCount = 0;
+  let latestRefresh = null;
+  let pendingRefreshCount = 0;
 
   function saveValue(value) {
     store.set(valueAtom, previous => replaceEqualDeep(previous, value));
@@ -32,9 +35,19 @@ export async function loadSavedResource(
       : refreshValue());
   }
 
+  function refresh() {
+    pendingRefreshCount += 1;
+    latestRefresh = enqueueRefresh().finally(() => {
+      pendingRefreshCount -= 1;
+    });
+    return latestRefresh;
+  }
+
   return {
     valueAtom,
-    refresh: coalesceCalls(refreshValue),
+    refresh,
+    /** For callers that know of no change, and so can use a request in flight. */
+    shareRefresh: () => (pendingRefreshCount > 0 ? latestRefresh : refresh()),
     update(getNextValue) {
       updateCount += 1;
       return saveValue(getNextValue(store.get(valueAtom)));
@@ -44,7 +57,7 @@ export async function loadSavedResource(
 
 /** A saved resource whose value is a list with at most one row for each title. */
 export async function loadSavedList(context, name, fetchRows) {
-  const { valueAtom, refresh, update } = await loadSavedResource(
+  const { valueAtom, refresh, shareRefresh, update } = await loadSavedResource(
     context,
     name,
     fetchRows,
@@ -53,6 +66,7 @@ export async function loadSavedList(context, name, fetchRows) {
   return {
     valueAtom,
     refresh,
+    shareRefresh,
     putRow: row =>
       update(rows => [
         ...(rows ?? []).filter(({ titleId }) => titleId !== row.titleId),
