@@ -1,18 +1,9 @@
-import { timeoutManager } from '@tanstack/react-query';
 import initSqlJs from 'sql.js';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createDeviceState } from '../../dev/fakes/deviceState';
 import { version } from '../../package.json';
 import { bindToProcess } from './device/bindToProcess';
-
-// The garbage collection timers of the query cache must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 /**
  * Creates a fake phone for Jest: `services` (without components) plus the controls of

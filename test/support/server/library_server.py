@@ -5,6 +5,7 @@ Each line on stdin replaces the current library with a new one and prints its UR
 left over from one test cannot reach the next. EOF ends the process.
 """
 
+import logging
 import secrets
 import shutil
 import socket
@@ -130,6 +131,8 @@ def serve_libraries(smtp_port: int) -> None:
                 threads[-1].start()
                 print(f"http://127.0.0.1:{threads[-1].listener.getsockname()[1]}", flush=True)
         finally:
+            # The mail sink has ended with the test process, so a last email would log a failure.
+            logging.disable()
             for thread in threads:
                 thread.request_stop()
                 thread.join()
