@@ -1,5 +1,6 @@
 export const EDUCATION_LEVELS = ['basic', 'higher', 'nonformal'];
 export const BOOK_FORMATS = ['epub3', 'pdf'];
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // The server enforces these rules; the app only states them.
 export const MAX_ACTIVE_LOANS = 5;

@@ -96,12 +96,6 @@ export function createFakeFiles({ storage, state }) {
     return (await getEntry(path))?.size ?? null;
   }
 
-  async function listDirectory(path) {
-    return (await listPaths(`${path}/`))
-      .map(descendantPath => descendantPath.slice(path.length + 1))
-      .filter(name => !name.includes('/'));
-  }
-
   async function remove(path) {
     for (const entryPath of [...(await listPaths(`${path}/`)), path]) {
       const size = (await getSize(entryPath)) ?? 0;
@@ -127,7 +121,6 @@ export function createFakeFiles({ storage, state }) {
     readRange: createOperation(readRange),
     writeRange: createOperation(writeRange),
     getSize: createOperation(getSize),
-    listDirectory: createOperation(listDirectory),
     remove: createOperation(remove),
     getUri: path => URI_PREFIX + normalizePath(path),
   };

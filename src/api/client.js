@@ -84,7 +84,6 @@ export function createClient(
     return createResponseError({
       status: error.response.status,
       body: readErrorBody(error.response, encoding),
-      retryAfter: error.response.headers['retry-after'],
     });
   }
 

@@ -14,7 +14,7 @@ const GATEWAY_STATUSES = [502, 503, 504];
  * Converts an unsuccessful response. A body without `code` did not come from
  * the API but from a proxy or captive portal, which counts as offline.
  */
-export function createResponseError({ status, body, retryAfter }) {
+export function createResponseError({ status, body }) {
   const isApiBody = typeof body?.code === 'string';
   if (status === 500) {
     return new CodedError('server_error', 'status=500', { status });
@@ -27,7 +27,6 @@ export function createResponseError({ status, body, retryAfter }) {
   return new CodedError(body.code, body.message, {
     status,
     fields: body.fields,
-    retryAfterSeconds: retryAfter ? Number(retryAfter) : undefined,
   });
 }
 

@@ -13,7 +13,7 @@ import { useContentPadding } from './useContentPadding';
 const FIELD_CLEARANCE = 56;
 
 /** A Screen whose focused field and footer stay above the keyboard. */
-function FormScreen({ title, actions, footer, children }) {
+function FormScreen({ title, footer, children }) {
   const { t } = useTranslation();
   const { KeyboardAwareScrollView, KeyboardStickyView } = useServices();
   const insets = useSafeAreaInsets();
@@ -22,10 +22,7 @@ function FormScreen({ title, actions, footer, children }) {
 
   return (
     <View style={styles.fill}>
-      <Screen
-        title={title}
-        actions={actions}
-        offlineMessage={t('offline.form')}>
+      <Screen title={title} offlineMessage={t('offline.form')}>
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"

@@ -4,7 +4,6 @@ import {
   exists,
   mkdir,
   read,
-  readdir,
   stat,
   unlink,
   write,
@@ -52,11 +51,6 @@ async function getSize(path) {
   return (await exists(absolutePath)) ? (await stat(absolutePath)).size : null;
 }
 
-async function listDirectory(path) {
-  const absolutePath = resolvePath(path);
-  return (await exists(absolutePath)) ? readdir(absolutePath) : [];
-}
-
 async function remove(path) {
   const absolutePath = resolvePath(path);
   if (await exists(absolutePath)) {
@@ -73,7 +67,6 @@ export const files = {
   readRange,
   writeRange,
   getSize,
-  listDirectory,
   remove,
   getUri,
 };

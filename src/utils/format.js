@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from '../constants';
+
 const MIN_DISPLAYED_MEGABYTES = 0.1;
 
 /** Returns the number without a unit: one decimal below 10 MB, else none. */

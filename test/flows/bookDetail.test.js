@@ -80,6 +80,19 @@ describe('Book Detail', () => {
     );
   });
 
+  it('returns screen-reader focus to the button that opened a sheet', async () => {
+    const device = await renderBookDetail(await createLibraryWithTitle());
+    await pressButton('Cite this book');
+
+    await pressButton('Close');
+
+    await waitFor(() =>
+      expect(device.focusedElements.at(-1)?.props.accessibilityLabel).toBe(
+        'Cite this book',
+      ),
+    );
+  });
+
   it('adds the book to Saved for later', async () => {
     await renderBookDetail(await createLibraryWithTitle());
 
@@ -173,6 +186,17 @@ describe('Book Detail with every copy out', () => {
     await waitFor(() =>
       expect(device.getState().notificationPermission).toBe('granted'),
     );
+  });
+
+  it('points to the inbox when the system prompt is refused', async () => {
+    await renderBookDetail(await createLibraryWithLentTitle(), {
+      notificationPromptResult: 'denied',
+    });
+    await pressButton('Join queue');
+
+    await pressButton('Allow notifications');
+
+    expect(await screen.findByText(/inbox/)).toBeOnTheScreen();
   });
 
   it('leads from the hold limit to Queue on My Shelf', async () => {

@@ -1,14 +1,7 @@
 import { formatPercent, joinDetails, joinLabel } from '../../utils/format';
+import { truncateText } from '../../utils/truncateText';
 
 const MAX_CHAPTER_LABEL_LENGTH = 200;
-
-/** Counts code points, because the server rejects half a surrogate pair. */
-export function truncateText(text, maxLength) {
-  const characters = Array.from(text);
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength - 1).join('')}…`
-    : text;
-}
 
 /** "Opening the Box · Page 12"; empty without a chapter and a page. */
 export function formatLocation(t, { chapterLabel, pageLabel }) {

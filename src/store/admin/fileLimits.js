@@ -1,9 +1,8 @@
 import { CodedError } from '../../api/errors';
+import { BYTES_PER_MEGABYTE } from '../../constants';
 
-const MEBIBYTE = 1024 * 1024;
-
-export const MAX_BOOK_BYTES = 300 * MEBIBYTE;
-export const MAX_IMAGE_BYTES = 10 * MEBIBYTE;
+export const MAX_BOOK_BYTES = 300 * BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 
 // The server's refusal in mid-upload can look like a network failure.
 export function validateFileSize({ size }, maxBytes) {

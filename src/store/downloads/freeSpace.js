@@ -1,6 +1,5 @@
 import { CodedError } from '../../api/errors';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from '../../constants';
 
 async function requireFreeSpace(device, requiredBytes) {
   const freeBytes = await device.getFreeBytes();

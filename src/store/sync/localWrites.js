@@ -1,4 +1,5 @@
 import { CodedError } from '../../api/errors';
+import { truncateText } from '../../utils/truncateText';
 import { invalidateQueryRoots } from '../account/queryCache';
 import { findRow, upsertRow } from '../database/syncedRows';
 import { parseTimestamp, selectTextSettings } from './mergeRows';
@@ -33,11 +34,6 @@ async function writeRow(
   });
   sync.scheduleSync();
   return row;
-}
-
-// The server counts code points, and would reject a split surrogate pair.
-function truncateText(text, maxLength) {
-  return [...text].slice(0, maxLength).join('');
 }
 
 /** Shortens the book's text to the server's limits, but never the user's note. */

@@ -1,16 +1,10 @@
 const CONTROL_NAMES = [
   'advanceClock',
-  'emitPush',
-  'failSpeech',
-  'finishSpeech',
   'getState',
   'listFiles',
   'openDeepLink',
-  'pressBack',
-  'pressNotification',
   'runBackgroundFetch',
   'setState',
-  'terminateWebViewProcess',
 ];
 
 function createRemoteControl(page, name) {

@@ -64,16 +64,6 @@ it('exposes the invalid fields of a 422', async () => {
   expect(await settleRequest(client.post('/auth/signup'))).toMatchObject(body);
 });
 
-it('exposes Retry-After in seconds', async () => {
-  const { client } = createTestClient(() =>
-    buildJsonResponse(429, { code: 'rate_limited' }, { 'retry-after': '90' }),
-  );
-
-  expect(await settleRequest(client.post('/auth/login'))).toMatchObject({
-    retryAfterSeconds: 90,
-  });
-});
-
 it('reads the error code of a binary request', async () => {
   const response = buildJsonResponse(403, { code: 'loan_required' });
   const data = new TextEncoder().encode(response.data).buffer;

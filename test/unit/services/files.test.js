@@ -8,7 +8,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
   read: jest.fn(),
-  readdir: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),
   write: jest.fn(),
@@ -87,12 +86,6 @@ describe('with an existing path', () => {
     expect(await files.getSize(PATH)).toBe(42);
   });
 
-  it('lists its entries', async () => {
-    fs.readdir.mockResolvedValue(['1', '2']);
-
-    expect(await files.listDirectory(PATH)).toEqual(['1', '2']);
-  });
-
   it('removes it', async () => {
     await files.remove(PATH);
 
@@ -102,7 +95,6 @@ describe('with an existing path', () => {
 
 it.each([
   ['getSize', null, fs.stat],
-  ['listDirectory', [], fs.readdir],
   ['remove', undefined, fs.unlink],
 ])(
   'resolves %s with %p for an absent path',

@@ -1,4 +1,8 @@
-import { getLinkRoute } from '../../../src/utils/routes';
+import {
+  getLinkRoute,
+  getNotificationRoute,
+  getShelfRoute,
+} from '../../../src/utils/routes';
 
 const ID = '0b9f3c1e-52a4-4d6b-9c1d-7e8f90a1b2c3';
 
@@ -20,5 +24,21 @@ describe('getLinkRoute', () => {
     `https://books/${ID}`,
   ])('ignores %s', url => {
     expect(getLinkRoute(url)).toBeNull();
+  });
+});
+
+describe('getNotificationRoute', () => {
+  it.each([
+    ['queue', ['Book', { titleId: 'title' }]],
+    ['hold_lapsed', ['Book', { titleId: 'title' }]],
+    ['hold_cancelled', getShelfRoute('queue')],
+    ['due', getShelfRoute('loans')],
+    ['event', ['EventDetail', { eventId: ID }]],
+    ['redemption', ['Redemptions']],
+    ['unknown', ['Inbox']],
+  ])('maps type=%s to its screen', (type, expectedRoute) => {
+    const notification = { type, refId: ID, titleId: 'title' };
+
+    expect(getNotificationRoute(notification)).toEqual(expectedRoute);
   });
 });

@@ -5,8 +5,8 @@ import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 import { useAnnotations } from '../../../store/annotations';
 import { joinLabel } from '../../../utils/format';
+import { truncateText } from '../../../utils/truncateText';
 import ExcerptRow from '../ExcerptRow';
-import { truncateText } from '../positionLabels';
 import SheetList from '../SheetList';
 import Quote from './Quote';
 

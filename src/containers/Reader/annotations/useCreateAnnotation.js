@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAnnotationActions } from '../../../store/annotations';
-import { formatLocation, truncateText } from '../positionLabels';
+import { truncateText } from '../../../utils/truncateText';
+import { formatLocation } from '../positionLabels';
 import { useReader } from '../ReaderContext';
 
 const MAX_QUOTE_LENGTH = 2000;

@@ -33,9 +33,9 @@ function buildPagesRequest(firstPageNumber, lastPageNumber) {
 }
 
 it('answers a byte range in base64', async () => {
-  const answer = await createResponder()(buildBytesRequest(7, 3));
+  const response = await createResponder()(buildBytesRequest(7, 3));
 
-  expect(answer).toEqual({
+  expect(response).toEqual({
     type: 'provideBytes',
     requestId: 7,
     base64: btoa('789'),
@@ -43,9 +43,9 @@ it('answers a byte range in base64', async () => {
 });
 
 it('answers a page without text with an empty string', async () => {
-  const answer = await createResponder()(buildPagesRequest(1, 3));
+  const response = await createResponder()(buildPagesRequest(1, 3));
 
-  expect(answer.texts).toEqual(['First', '', 'Third']);
+  expect(response.texts).toEqual(['First', '', 'Third']);
 });
 
 it('decrypts the page texts once', async () => {
@@ -61,18 +61,20 @@ it('decrypts the page texts once', async () => {
 it.each([buildBytesRequest(8, 3), buildPagesRequest(1, 2 ** 31)])(
   'rejects $type past the end of the book',
   async request => {
-    const answer = await createResponder()(request);
+    const response = await createResponder()(request);
 
-    expect(answer).toMatchObject({ type: 'rejectRequest', requestId: 7 });
+    expect(response).toMatchObject({ type: 'rejectRequest', requestId: 7 });
   },
 );
 
 it('rejects the request when decryption fails', async () => {
   const readRange = () => Promise.reject(new Error('Invalid tag'));
 
-  const answer = await createResponder({ readRange })(buildBytesRequest(0, 1));
+  const response = await createResponder({ readRange })(
+    buildBytesRequest(0, 1),
+  );
 
-  expect(answer).toMatchObject({
+  expect(response).toMatchObject({
     type: 'rejectRequest',
     message: 'Invalid tag',
   });

@@ -1,7 +1,4 @@
-import {
-  describePosition,
-  truncateText,
-} from '../../../../src/containers/Reader/positionLabels';
+import { describePosition } from '../../../../src/containers/Reader/positionLabels';
 import { createI18n } from '../../../../src/i18n';
 import { buildPagePosition } from '../../../support/createScriptedPage';
 
@@ -16,12 +13,4 @@ it.each([
   [{ chapterLabel: null, pageLabel: null, minutesLeft: null }, '0% read'],
 ])('describes the position %j', (fields, expectedText) => {
   expect(describePosition(t, buildPagePosition(fields))).toBe(expectedText);
-});
-
-it.each([
-  ['vote', 'vote'],
-  ['voters', 'vot…'],
-  ['𠮷𠮷𠮷𠮷𠮷', '𠮷𠮷𠮷…'],
-])('truncates %s to four code points', (text, expectedText) => {
-  expect(truncateText(text, 4)).toBe(expectedText);
 });
