@@ -1,7 +1,6 @@
 """The civic-shelf command."""
 
 import gc
-import sys
 from typing import Annotated
 
 import typer
@@ -26,7 +25,6 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
 GC_ALLOCATION_THRESHOLD = 10_000
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 app = typer.Typer(
     help="The Civic Shelf server. Settings come from CIVIC_SHELF_* environment variables.",
@@ -83,6 +81,4 @@ def create_worker_app() -> FastAPI:
     # A full collection pauses every request. These make it shorter and far less frequent.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    # The writer retakes the GIL after each SQLite call, and holds the write lock while it waits.
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     return worker_app

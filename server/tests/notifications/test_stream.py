@@ -65,7 +65,7 @@ def test_an_event_gives_each_socket_its_own_refetch_delay(subscribe_user, factor
 
     announce_event("Open day")
 
-    assert sorted(socket.receive_json()["refetchDelayMs"] for socket in sockets) == [0, 20, 40]
+    assert sorted(socket.receive_json()["refetchDelayMs"] for socket in sockets) == [0, 50, 100]
 
 
 def test_a_notification_is_pushed_once(subscribe_user, reader, notify_user):

@@ -25,7 +25,7 @@ from civic_shelf.notifications import schemas
 
 BATCH_SIZE = 500
 # Every app refetches after a push. After a broadcast, doing so at once would stall borrowers.
-REFETCH_SPACING_MS = 20
+REFETCH_SPACING_MS = 50
 
 SELECT_NEW_NOTIFICATIONS = (
     select(Notification.__table__, null().label("read_at"))
