@@ -67,6 +67,8 @@ export function createViteConfig({ isDevelopment }) {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // The default is the build's input, which omits the control panel.
+      entries: ['*.html'],
       include: ['react/jsx-runtime'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
