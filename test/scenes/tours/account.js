@@ -63,6 +63,7 @@ const settingsStates = {
       await app.waitForText('Redeemed.');
     },
     'HomeTab.session-expired': async app => {
+      await app.page.getByText('Redeemed.').waitFor({ state: 'hidden' });
       await app.openRoute('HomeTab');
       await app.interceptRequests(route =>
         route.fulfill({ status: 401, json: { code: 'invalid_token' } }),

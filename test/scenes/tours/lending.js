@@ -68,7 +68,9 @@ const firstLoan = {
       await app.openBook(SCAN_TITLE);
       await app.getControl('button', 'Borrow').waitFor();
       await app.interceptRequests(route =>
-        route.fulfill({ status: 409, json: { code: 'loan_limit' } }),
+        route.request().url().endsWith('/loans')
+          ? route.fulfill({ status: 409, json: { code: 'loan_limit' } })
+          : route.continue(),
       );
       await app.pressButton('Borrow');
       await app.waitForText('Your shelf is full');
