@@ -1,10 +1,9 @@
 import subprocess
 import sys
-from pathlib import Path
 
 from tests.support.operations import OPENAPI_PATH
 
-SCHEMATHESIS_PATH = Path(sys.executable).with_name("schemathesis")
+SCHEMATHESIS_COMMAND = [sys.executable, "-m", "schemathesis.cli"]
 CONFIGURATION = """
 seed = 1
 warnings = false
@@ -46,7 +45,7 @@ def test_generated_requests_get_documented_responses_and_no_5xx(
     options = ["--url", start_server().url, "--phases", "fuzzing"]
 
     result = subprocess.run(
-        [SCHEMATHESIS_PATH, "run", OPENAPI_PATH, *options],
+        [*SCHEMATHESIS_COMMAND, "run", OPENAPI_PATH, *options],
         cwd=tmp_path,
         capture_output=True,
         text=True,
