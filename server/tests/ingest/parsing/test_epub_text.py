@@ -20,6 +20,8 @@ def build_epub_with_nav(chapters, nav_type, links):
         ("<p>caf&eacute;&nbsp;&amp; bar</p>", "café & bar"),
         ("<p><ruby>選<rt>せん</rt></ruby>挙</p>", "選挙"),
         ('<script>run()</script><p hidden="">Hidden</p><p>Shown</p>', "Shown"),
+        ('<p>A ballot<a epub:type="noteref" href="#n">3</a> box</p>', "A ballot box"),
+        ('<p>A ballot<a role="doc-noteref" href="#n">3</a> box</p>', "A ballot box"),
         ("<p>Unclosed é & tags<p>Next", "Unclosed é & tags\n\nNext"),
     ],
 )

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from civic_shelf.ingest.parsing.markup import Element, get_local_name
+from civic_shelf.ingest.parsing.markup import Element, get_attribute, get_local_name
 from civic_shelf.ingest.parsing.text import clean_text
 
 BLOCK_ELEMENT_NAMES = frozenset(
@@ -42,6 +42,9 @@ class ParagraphCollector:
         name = get_local_name(element)
         if name in UNRENDERED_ELEMENT_NAMES or element.get("hidden") is not None:
             return
+        # A marker would join its word, as in "ballot3", which a search for "ballot" misses.
+        if is_note_reference(element):
+            return
         is_block = name in BLOCK_ELEMENT_NAMES
         if is_block:
             self.end_paragraph(block_path)
@@ -59,6 +62,11 @@ class ParagraphCollector:
         if text and block_path:
             self.paragraphs.append(Paragraph(text, block_path, self.anchors))
             self.anchors = []
+
+
+def is_note_reference(element: Element) -> bool:
+    semantics = f"{get_attribute(element, 'type')} {get_attribute(element, 'role')}".split()
+    return "noteref" in semantics or "doc-noteref" in semantics
 
 
 def extract_paragraphs(root: Element) -> list[Paragraph]:
