@@ -4,7 +4,7 @@ import {
   openReader,
 } from '../../support/playwright/readerScenarios.mjs';
 
-test('6. Offline reading: a downloaded ePUB opens at the last position after a relaunch', async ({
+test('acceptance check 6, offline reading: a downloaded ePUB opens at the last position after a relaunch', async ({
   library,
   openDevice,
 }) => {

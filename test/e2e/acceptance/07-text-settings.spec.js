@@ -26,7 +26,7 @@ function getFontSize(reader) {
     .evaluate(element => parseFloat(getComputedStyle(element).fontSize));
 }
 
-test('7. Text settings: 150% serif text and the position reach a second device', async ({
+test('acceptance check 7, text settings: 150% serif text and the position reach a second device', async ({
   library,
   openDevice,
 }) => {

@@ -19,7 +19,7 @@ async function expectNoAnnotations(reader) {
   expect(await reader.listMarkedTexts()).toEqual([]);
 }
 
-test('8. Annotation on iOS: Android shows no annotations and keeps the note', async ({
+test('acceptance check 8, annotation on iOS: Android shows no annotations and keeps the note', async ({
   library,
   openDevice,
 }) => {

@@ -25,6 +25,14 @@ async function addScanAndWithdrawnTitle(library) {
   return account;
 }
 
+function refuseRequests(app, path, code) {
+  return app.interceptRequests(route =>
+    route.request().url().endsWith(path)
+      ? route.fulfill({ status: 409, json: { code } })
+      : route.continue(),
+  );
+}
+
 const firstLoan = {
   name: 'finding and borrowing a book',
   prepareAccount: addScanAndWithdrawnTitle,
@@ -67,13 +75,15 @@ const firstLoan = {
     'Book.loan-limit-dialog': async app => {
       await app.openBook(SCAN_TITLE);
       await app.getControl('button', 'Borrow').waitFor();
-      await app.interceptRequests(route =>
-        route.request().url().endsWith('/loans')
-          ? route.fulfill({ status: 409, json: { code: 'loan_limit' } })
-          : route.continue(),
-      );
+      await refuseRequests(app, '/loans', 'loan_limit');
       await app.pressButton('Borrow');
       await app.waitForText('Your shelf is full');
+    },
+    'Book.queue-limit-dialog': async app => {
+      await app.openBook('Know Your Rights');
+      await refuseRequests(app, '/holds', 'hold_limit');
+      await app.pressButton('Join queue');
+      await app.waitForText('Too many queues');
     },
   },
 };

@@ -93,8 +93,17 @@ const epubStates = {
       await app.reader.selectText('h1');
       await app.getControl('button', 'Add note').waitFor();
     },
-    'Reader.delete-highlight-dialog': app =>
-      app.pressButtons('Add note', 'Delete highlight and note'),
+    'Reader.save-failed-dialog': async app => {
+      await app.pressButton('Add note');
+      await app.fillFields({ Note: 'Ask who keeps the spare seals.' });
+      await app.device.setState({ freeBytes: 0 });
+      await app.pressButton('Save');
+      await app.waitForText('Your note could not be saved');
+    },
+    'Reader.delete-highlight-dialog': async app => {
+      await app.device.setState({ freeBytes: null });
+      await app.pressButtons('Keep editing', 'Delete highlight and note');
+    },
     'Reader.corrupt-file': async app => {
       await app.pressButton('Delete');
       await postPageMessage(app, {
